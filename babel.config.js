@@ -1,0 +1,11 @@
+const pathAliases = require('./pathAliases');
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module-resolver', {alias: pathAliases}],
+    // zod ships `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
+};

@@ -1,0 +1,2 @@
+declare const pathAliases: Record<string, string>;
+export default pathAliases;
