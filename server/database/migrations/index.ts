@@ -1,0 +1,27 @@
+import {sql, type Migration, type MigrationProvider} from 'kysely';
+import access from './001-access';
+import templates from './002-templates';
+import patients from './003-patients';
+import cases from './004-cases';
+import messages from './005-messages';
+import notices from './006-notices';
+
+function createMigration(statements: string): Migration {
+  return {
+    async up(database): Promise<void> {
+      await sql.raw(statements).execute(database);
+    },
+  };
+}
+
+/** Append only: a released migration is never edited. */
+export const migrationProvider: MigrationProvider = {
+  getMigrations: async () => ({
+    '001-access': createMigration(access),
+    '002-templates': createMigration(templates),
+    '003-patients': createMigration(patients),
+    '004-cases': createMigration(cases),
+    '005-messages': createMigration(messages),
+    '006-notices': createMigration(notices),
+  }),
+};

@@ -1,0 +1,52 @@
+import type {MemberRole} from '@core/api/schemas/members';
+import type {Notice, NoticeKind} from '@core/api/schemas/notices';
+import type {ScheduleTextKind, Wording} from '@core/api/schemas/texts';
+import type {Generated, JSONColumnType} from 'kysely';
+
+export type FacilityTables = {
+  facilities: {
+    id: Generated<string>;
+    name: string;
+    timezone: string;
+    country: string;
+    inviteCode: string;
+    inviteCodeExpiresAt: string;
+    prepLeadMin: Generated<number>;
+    turnoverTargetMin: Generated<number>;
+    supervisionLimit: Generated<number>;
+    onboardingDismissed: Generated<boolean>;
+    textWording: JSONColumnType<Wording[], string | undefined>;
+    scheduleTextKinds: Generated<ScheduleTextKind[]>;
+    createdAt: string;
+  };
+  rooms: {
+    facilityId: string;
+    id: Generated<string>;
+    name: string;
+    active: Generated<boolean>;
+  };
+  members: {
+    facilityId: string;
+    id: Generated<string>;
+    displayName: string;
+    role: MemberRole;
+    active: Generated<boolean>;
+    confirmed: Generated<boolean>;
+    pushToken: string | null;
+    mutedNoticeKinds: Generated<NoticeKind[]>;
+  };
+  notices: Omit<Notice, 'id' | 'isRead'> & {
+    facilityId: string;
+    id: Generated<string>;
+    sequence: Generated<number>;
+    memberId: string;
+    isRead: Generated<boolean>;
+  };
+  absences: {
+    facilityId: string;
+    id: Generated<string>;
+    memberId: string;
+    startsAt: string;
+    endsAt: string;
+  };
+};

@@ -1,0 +1,83 @@
+import {ApiError} from '@core/api/ApiError';
+import {LIMITS} from '@core/limits';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import fastify, {
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import type {ServerContext} from '../context';
+import {registerRoutes} from './registerRoutes';
+import {toApiError} from './toApiError';
+
+export async function createHttpServer(
+  context: ServerContext,
+): Promise<FastifyInstance> {
+  const {config, logger} = context;
+
+  function sendError(
+    error: FastifyError | ApiError,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): FastifyReply {
+    const apiError = toApiError(error);
+    if (apiError.status === 500) {
+      logger.error(
+        {error, method: request.method, route: request.routeOptions.url},
+        'Request failed',
+      );
+    }
+    return reply.code(apiError.status).send(apiError.toBody());
+  }
+
+  const http = fastify({
+    bodyLimit: LIMITS.jsonBodyBytes,
+    trustProxy: config.TRUSTED_PROXIES,
+    frameworkErrors: sendError,
+  });
+  await http.register(helmet);
+  await http.register(rateLimit, {global: false});
+  http.setErrorHandler(sendError);
+  http.setNotFoundHandler((request, reply) =>
+    sendError(
+      new ApiError(404, 'not_found', 'There is no such route.'),
+      request,
+      reply,
+    ),
+  );
+
+  // Many HTTP clients send a JSON content type even when a DELETE or POST has no body.
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) => parseJson(request, body || '{}', done),
+  );
+
+  http.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  // Logs the route pattern only: a URL's query string can hold a patient's name.
+  http.addHook(
+    'onResponse',
+    async ({method, routeOptions}, {statusCode, elapsedTime}) => {
+      logger.info(
+        {
+          method,
+          route: routeOptions.url,
+          status: statusCode,
+          durationMs: Math.round(elapsedTime),
+        },
+        'Request completed',
+      );
+    },
+  );
+  http.addHook('onListen', async () =>
+    logger.info({url: http.listeningOrigin}, 'Server listening'),
+  );
+
+  registerRoutes(http, context);
+  return http;
+}

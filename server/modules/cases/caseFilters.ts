@@ -1,0 +1,43 @@
+// SQL conditions on `cases`. Each is bounded by an index, so its cost does not grow with the history.
+import type {Member} from '@core/api/schemas/members';
+import {LIMITS} from '@core/limits';
+import {RUNNING_STATES} from '@core/rules/caseStates';
+import {toInstant, type Span} from '@core/rules/spans';
+import {sql, type RawBuilder, type SqlBool} from 'kysely';
+
+export type CaseFilter = RawBuilder<SqlBool>;
+
+const maxCaseLength = sql.raw(`interval '${LIMITS.maxCaseMin} minutes'`);
+
+/** Matches running cases, and cases whose planned or actual span overlaps one of `spans`. */
+export function isRunningOrDuring(
+  facilityId: string,
+  spans: readonly Span[],
+): CaseFilter {
+  return sql`cases.id = any(array(
+    with spans (starts_at, ends_at) as (
+      select * from unnest(${spans.map(({start}) => toInstant(start))}::timestamptz[], ${spans.map(({end}) => toInstant(end))}::timestamptz[])
+    )
+    select id from spans, lateral (
+      select id from cases
+      where facility_id = ${facilityId} and planned_start > starts_at - ${maxCaseLength} and planned_start < ends_at
+        and planned_start + planned_min * interval '1 minute' > starts_at
+      union
+      select id from cases
+      where facility_id = ${facilityId} and out_room_at > starts_at and out_room_at < ends_at + 2 * ${maxCaseLength}
+        and in_room_at < ends_at
+    ) overlapping
+    union
+    select id from cases where facility_id = ${facilityId} and state in (${sql.join(RUNNING_STATES.map(state => sql.lit(state)))})
+  ))`;
+}
+
+export function hasAnyMember(memberIds: readonly string[]): CaseFilter {
+  return sql`(cases.surgeon_id = any(${memberIds}::uuid[]) or ${memberIds}::uuid[] && array(
+    select member_id from assignments where (facility_id, case_id) = (cases.facility_id, cases.id)
+  ))`;
+}
+
+export function isVisibleTo({id, role}: Member): CaseFilter {
+  return role === 'admin' ? sql`true` : hasAnyMember([id]);
+}

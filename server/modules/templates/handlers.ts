@@ -1,0 +1,17 @@
+import type {templateRoutes} from '@core/api/routes/templates';
+import type {Handlers} from '@server/http/handlerTypes';
+import {createTemplate, updateTemplate} from './saveTemplate';
+import {getTemplate, listTemplates} from './templateQueries';
+
+export const templateHandlers: Handlers<typeof templateRoutes> = {
+  listTemplates: async scope => ({
+    templates: await listTemplates(
+      scope,
+      scope.member.role === 'admin' ? {} : {surgeonId: scope.member.id},
+    ),
+  }),
+  getTemplate: (scope, {params}) => getTemplate(scope, params.templateId),
+  createTemplate: (scope, {body}) => createTemplate(scope, body),
+  updateTemplate: (scope, {params, body}) =>
+    updateTemplate(scope, params.templateId, body),
+};
