@@ -1,5 +1,6 @@
 import type {Clock} from '@core/Clock';
 import {HOUR_MS, SECOND_MS} from '@core/rules/spans';
+import type {FastifyInstance} from 'fastify';
 import type {Logger} from 'pino';
 import {createBackgroundTasks} from './backgroundTasks';
 import {StartupError, type ServerConfig} from './config';
@@ -9,12 +10,12 @@ import {deleteExpiredRows} from './database/deleteExpiredRows';
 import {createHttpServer} from './http/createHttpServer';
 import {createLogger} from './logger';
 import {createMailer} from './mailer';
-
 import {pushNotices} from './modules/notices/push';
 import {createSocketHub} from './modules/sync/createSocketHub';
 import {createDeliveryWorker} from './modules/texts/delivery/createDeliveryWorker';
 import {failExpiredClaims} from './modules/texts/delivery/outcomes';
 import type {MessageSender} from './modules/texts/MessageSender';
+import {queueScheduleTexts} from './modules/texts/queueScheduleTexts';
 
 const DELIVERY_POLL_INTERVAL_MS = SECOND_MS;
 const SWEEP_INTERVAL_MS = 10 * SECOND_MS;
@@ -29,6 +30,8 @@ export type ServerOptions = {
 
 export type Server = {
   readonly context: ServerContext;
+  /** An entry point may add routes until `listen` is called. */
+  readonly http: FastifyInstance;
   /** Resolves to the server's URL. */
   listen(): Promise<string>;
   /** Runs the time-driven jobs on timers until `close`. */
@@ -86,10 +89,12 @@ export async function createServer({
   /** Everything that happens only because time has passed. Safe to run on all processes at once. */
   async function runSweep(): Promise<void> {
     await failExpiredClaims(context);
+    await queueScheduleTexts(context);
   }
 
   return {
     context,
+    http,
     listen: () =>
       http
         .listen({host: config.HOST, port: config.PORT})

@@ -1,4 +1,4 @@
-import type {Conflict, CaseRecord} from './schemas/cases';
+import type {CaseRecord, Conflict} from './schemas/cases';
 import type {TemplateStep} from './schemas/templates';
 
 export type ApiErrorDetails = {

@@ -1,6 +1,7 @@
 import type {z} from 'zod';
 import type {RouteDefinition} from './defineRoute';
 import {accessRoutes} from './routes/access';
+import {availabilityRoutes} from './routes/availability';
 import {facilityRoutes} from './routes/facility';
 import {journeyRoutes} from './routes/journey';
 import {noticeRoutes} from './routes/notices';
@@ -17,6 +18,7 @@ const routeTable = {
   ...facilityRoutes,
   ...noticeRoutes,
   ...rosterRoutes,
+  ...availabilityRoutes,
   ...templateRoutes,
   ...patientRoutes,
   ...textRoutes,

@@ -68,3 +68,32 @@ export function sumMinutes(spans: readonly Span[]): number {
       MINUTE_MS,
   );
 }
+
+/** Returns the parts of `spans` that no span of `removedSpans` covers. */
+export function subtractSpans(
+  spans: readonly Span[],
+  removedSpans: readonly Span[],
+): Span[] {
+  const gaps: Span[] = [];
+  let gapStart = -Infinity;
+  for (const {start, end} of mergeSpans(removedSpans)) {
+    gaps.push({start: gapStart, end: start});
+    gapStart = end;
+  }
+  return intersectSpans(spans, [...gaps, {start: gapStart, end: Infinity}]);
+}
+
+/** Returns the times at which `minCount` or more of `spans` are open. */
+export function findConcurrentSpans(
+  spans: readonly Span[],
+  minCount: number,
+): Span[] {
+  return spans.flatMap(({start}) => {
+    const descendingEnds = spans
+      .filter(span => span.start <= start && start < span.end)
+      .map(({end}) => end)
+      .sort((first, second) => second - first);
+    const end = descendingEnds[minCount - 1];
+    return end === undefined ? [] : [{start, end}];
+  });
+}

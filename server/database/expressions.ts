@@ -1,5 +1,6 @@
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import pg from 'pg';
+import type {Database} from './connection';
 
 /** Compares with one array parameter. Unlike `IN`, it accepts an empty list and any number of ids. */
 export function isAnyId(
@@ -40,4 +41,14 @@ export async function insertInBatches<Row>(
       rows.slice(offset, offset + MAX_ROWS_PER_INSERT),
     ).execute();
   }
+}
+
+/** Waits for the lock named `name`, and holds it until `transaction` ends. */
+export async function acquireAdvisoryLock(
+  transaction: Database,
+  name: string,
+): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(
+    transaction,
+  );
 }

@@ -9,6 +9,7 @@ import fastify, {
   type FastifyRequest,
 } from 'fastify';
 import type {ServerContext} from '../context';
+import {connectSender} from '../modules/texts/connectSender';
 import {registerRoutes} from './registerRoutes';
 import {toApiError} from './toApiError';
 
@@ -79,5 +80,6 @@ export async function createHttpServer(
   );
 
   registerRoutes(http, context);
+  await connectSender(http, context);
   return http;
 }

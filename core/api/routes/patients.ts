@@ -45,6 +45,14 @@ export const patientRoutes = {
     body: patientInput,
     response: patientDetailSchema,
   }),
+  deletePatient: defineRoute({
+    method: 'DELETE',
+    path: '/api/patients/:patientId',
+    access: 'admin',
+    summary:
+      'Delete a patient and their contacts, cancel their open cases, and erase their name',
+    response: emptySchema,
+  }),
   createContact: defineRoute({
     method: 'POST',
     path: '/api/patients/:patientId/contacts',

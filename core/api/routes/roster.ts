@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {defineRoute} from '../defineRoute';
 import {memberInput, rosterEntrySchema} from '../schemas/members';
-import {emailInput} from '../schemas/primitives';
+import {emailInput, idInput} from '../schemas/primitives';
 
 export const rosterRoutes = {
   listMembers: defineRoute({
@@ -29,6 +29,14 @@ export const rosterRoutes = {
     body: memberInput
       .extend({active: z.boolean(), confirmed: z.literal(true)})
       .partial(),
+    response: rosterEntrySchema,
+  }),
+  linkMember: defineRoute({
+    method: 'POST',
+    path: '/api/members/:memberId/link',
+    access: 'admin',
+    summary: 'Give an unconfirmed member’s account to an existing roster entry',
+    body: z.object({targetMemberId: idInput}),
     response: rosterEntrySchema,
   }),
   inviteMember: defineRoute({

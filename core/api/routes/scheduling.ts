@@ -2,10 +2,12 @@ import {z} from 'zod';
 import {defineRoute} from '../defineRoute';
 import {
   bookingInput,
+  cancellationInput,
   caseDetailSchema,
   caseSummarySchema,
 } from '../schemas/cases';
-import {dateInput} from '../schemas/primitives';
+import {caseHistorySchema} from '../schemas/history';
+import {dateInput, idInput} from '../schemas/primitives';
 
 export const schedulingRoutes = {
   listCases: defineRoute({
@@ -46,5 +48,38 @@ export const schedulingRoutes = {
       useLatestTemplate: z.boolean().default(false),
     }),
     response: caseDetailSchema,
+  }),
+  cancelCase: defineRoute({
+    method: 'POST',
+    path: '/api/cases/:caseId/cancel',
+    access: 'admin',
+    summary: 'Cancel a case; the team is told and the family is not',
+    body: cancellationInput,
+    response: caseDetailSchema,
+  }),
+  reinstateCase: defineRoute({
+    method: 'POST',
+    path: '/api/cases/:caseId/reinstate',
+    access: 'admin',
+    summary:
+      'Schedule a cancelled or no-show case again, through the conflict check',
+    body: bookingInput.partial(),
+    response: caseDetailSchema,
+  }),
+  getCaseHistory: defineRoute({
+    method: 'GET',
+    path: '/api/cases/:caseId/history',
+    access: 'member',
+    summary: 'Read who changed a case, how and when',
+    response: caseHistorySchema,
+  }),
+  getTypicalDuration: defineRoute({
+    method: 'GET',
+    path: '/api/templates/:templateId/typical-duration',
+    access: 'admin',
+    summary:
+      'Read a surgeon’s median over their last 50 such cases; null below three',
+    query: z.object({surgeonId: idInput}),
+    response: z.object({count: z.number(), medianMin: z.number().nullable()}),
   }),
 };

@@ -1,15 +1,16 @@
 import {z} from 'zod';
 import {LIMITS} from '../../limits';
 import {teamRoleSchema} from './members';
+import {recipientSchema} from './patients';
 import {
   createIdInput,
   createIntegerInput,
   createOptionalTextInput,
+  createTextInput,
   idSchema,
   instantInput,
   instantSchema,
 } from './primitives';
-import {recipientSchema} from './patients';
 import {caseMinutesInput, setupItemSchema, stepSchema} from './templates';
 
 const caseStateSchema = z.enum([
@@ -103,8 +104,12 @@ export const bookingInput = z.object({
 
 export type PlanFields = Omit<z.output<typeof bookingInput>, 'confirm'>;
 
+export const cancellationInput = z.object({
+  reason: createTextInput(300, 'Enter a reason'),
+});
+
 /** A case's stored facts, with the names that are needed to display it. */
-const caseRecordSchema = z.object({
+export const caseRecordSchema = z.object({
   id: idSchema,
   facilityId: idSchema,
   /** Counts edits to the plan only, so a milestone never makes an admin's form stale. */

@@ -1,37 +1,37 @@
 import {z} from 'zod';
-import {MILESTONES} from './cases';
+import {findWordingError} from '../../rules/texts/wording';
 import {messageReasonSchema, messageStatusSchema} from './messageStatus';
 import {LANGUAGES} from './patients';
-import {idSchema, instantSchema} from './primitives';
+import {createTextInput, idSchema, instantSchema} from './primitives';
+import {CASE_TEXT_KINDS, SCHEDULE_TEXT_KINDS} from './textKinds';
 
-export const SCHEDULE_TEXT_KINDS = [
-  'reminder',
-  'time_changed',
-  'running_late',
-] as const;
-export type ScheduleTextKind = (typeof SCHEDULE_TEXT_KINDS)[number];
-
-export const CASE_TEXT_KINDS = [
-  ...MILESTONES,
-  'general_update',
-  'come_to_desk',
-  'correction',
-  ...SCHEDULE_TEXT_KINDS,
-] as const;
-export type CaseTextKind = (typeof CASE_TEXT_KINDS)[number];
-
-/** Automatic answers to a reply. They belong to a number, not to a contact. */
-export type AnswerKind =
-  'stop_answer' | 'start_answer' | 'help_answer' | 'unmonitored_answer';
-export type TextKind = CaseTextKind | AnswerKind | 'welcome';
-
-/** The texts that a facility may reword. The welcome and the answers carry required notices, so they are fixed. */
-export const wordingSchema = z.object({
+const wordingSchema = z.object({
   kind: z.enum(CASE_TEXT_KINDS),
   language: z.enum(LANGUAGES),
   text: z.string(),
 });
-export type Wording = z.output<typeof wordingSchema>;
+
+export const wordingTextInput = createTextInput(480, 'Enter the text');
+
+/** A null `text` restores the default. */
+export const wordingInput = wordingSchema
+  .extend({text: wordingTextInput.nullable()})
+  .superRefine(({kind, text}, context) => {
+    const message = text && findWordingError(kind, text);
+    if (message) {
+      context.addIssue({code: 'custom', path: ['text'], message});
+    }
+  });
+
+export const textSettingsSchema = z.object({
+  sendingStatus: z.enum(['ready', 'no_sender', 'not_approved']),
+  /** The schedule texts that are switched on. */
+  scheduleTextKinds: z
+    .array(z.enum(SCHEDULE_TEXT_KINDS))
+    .max(SCHEDULE_TEXT_KINDS.length),
+  customWording: z.array(wordingSchema),
+});
+export type TextSettings = z.output<typeof textSettingsSchema>;
 
 export const messageSchema = z.object({
   id: idSchema,
@@ -53,3 +53,21 @@ export const messageSchema = z.object({
   updatedAt: instantSchema,
 });
 export type Message = z.output<typeof messageSchema>;
+
+export const inboxReplySchema = z.object({
+  id: idSchema,
+  body: z.string(),
+  receivedAt: instantSchema,
+  handledAt: instantSchema.nullable(),
+  handledByName: z.string().nullable(),
+  /** The facility's contacts that have the sender's number. */
+  contacts: z.array(
+    z.object({
+      name: z.string(),
+      phoneE164: z.string(),
+      patientId: idSchema,
+      patientName: z.string(),
+    }),
+  ),
+});
+export type InboxReply = z.output<typeof inboxReplySchema>;

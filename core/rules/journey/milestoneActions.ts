@@ -7,6 +7,7 @@ import {
   hasPassedMilestone,
   TIMESTAMP_FIELDS,
 } from './progress';
+import {setTextsPaused} from './textActions';
 import {
   activateStep,
   clearMilestone,
@@ -16,7 +17,6 @@ import {
   requireRunning,
   setMilestone,
 } from './transitions';
-import {setTextsPaused} from './textActions';
 import type {Transition} from './types';
 
 function startProcedure(transition: Transition): void {

@@ -20,6 +20,17 @@ export function getSubjectKey({
   return [kind, caseId, memberId].filter(Boolean).join(':');
 }
 
+export function hasConflict(
+  booking: Booking,
+  schedule: Schedule,
+  now: number,
+): boolean {
+  return (
+    findOverlaps(booking, schedule, timing => getReservedSpans(timing, now))
+      .length > 0
+  );
+}
+
 /** Returns everything that blocks `booking` at time `now` unless an admin confirms it. */
 export function findConflicts(
   booking: Booking,

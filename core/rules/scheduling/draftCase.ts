@@ -59,6 +59,19 @@ export function createBlankCase(facilityId: string, id: string): CaseRecord {
   };
 }
 
+export function requireCurrentRevision(
+  saved: CaseRecord,
+  revision: number,
+): void {
+  if (revision !== saved.revision) {
+    throw new ApiError(
+      409,
+      'stale',
+      'Someone else has just changed this case, so nothing was saved. Check it and try again.',
+    );
+  }
+}
+
 function changePatient(
   draft: CaseRecord,
   patientId: string,

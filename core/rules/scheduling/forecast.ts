@@ -1,10 +1,11 @@
 import type {CaseRecord, Forecast} from '../../api/schemas/cases';
 import type {Facility} from '../../api/schemas/facility';
+import {sortBy} from '../../collections';
 import {isInactive} from '../caseStates';
 import {MINUTE_MS, toInstant, type Span} from '../spans';
 import {getEstimatedEnd, getPlannedSpan, type CaseTiming} from './reservations';
 
-const SURGEON_TURNOVER_MIN = 15;
+export const SURGEON_TURNOVER_MIN = 15;
 
 export type ForecastInput = CaseTiming &
   Pick<
@@ -21,11 +22,6 @@ type Predecessor = {
   isLive: boolean;
 };
 
-/** Started cases come first, by wheels-in, and then the rest by plan. */
-function getSortKey({inRoomAt, plannedStart, id}: ForecastInput): string {
-  return inRoomAt ? `0 ${inRoomAt} ${id}` : `1 ${plannedStart} ${id}`;
-}
-
 /** A surgeon does not wait for a case in another room that an admin confirmed as overlapping. */
 function findSurgeonPredecessor(
   input: ForecastInput,
@@ -40,7 +36,7 @@ function findSurgeonPredecessor(
   );
 }
 
-function getExpectedSpan(
+function computeExpectedSpan(
   input: ForecastInput,
   earliestStart: number,
   now: number,
@@ -67,8 +63,12 @@ export function forecastDay<Case extends ForecastInput>(
 ): (Case & Forecast)[] {
   const latestByRoom = new Map<string, Predecessor>();
   const casesBySurgeon = new Map<string, Predecessor[]>();
-  const sortedCases = [...cases].sort((first, second) =>
-    getSortKey(first) < getSortKey(second) ? -1 : 1,
+  // Started cases come first, by wheels-in, and then the rest by plan.
+  const sortedCases = sortBy(
+    cases,
+    ({inRoomAt}) => !inRoomAt,
+    ({inRoomAt, plannedStart}) => inRoomAt ?? plannedStart,
+    ({id}) => id,
   );
 
   return sortedCases.map(input => {
@@ -94,7 +94,7 @@ export function forecastDay<Case extends ForecastInput>(
       roomPredecessor?.isLive,
       surgeonPredecessor?.isLive,
     ].some(Boolean);
-    const expected = getExpectedSpan(
+    const expected = computeExpectedSpan(
       input,
       isLive ? Math.max(plannedStart, bothReady) : plannedStart,
       now,

@@ -1,6 +1,8 @@
+import type {Absence} from '../../api/schemas/availability';
 import type {ConflictKind} from '../../api/schemas/cases';
 import {getTeamMemberIds} from '../access';
 import {
+  findConcurrentSpans,
   hasOverlap,
   intersectSpans,
   mergeSpans,
@@ -13,12 +15,10 @@ import {
   type MemberReservation,
 } from './reservations';
 
-export type Absence = {memberId: string; startsAt: string; endsAt: string};
-
 /** Everything a booking can collide with. `cases` may include the booking's own saved copy. */
 export type Schedule<Case extends Booking = Booking> = {
   cases: readonly Case[];
-  absences: readonly Absence[];
+  absences: readonly Pick<Absence, 'memberId' | 'startsAt' | 'endsAt'>[];
   supervisionLimit: number;
 };
 
@@ -95,18 +95,6 @@ function findCaseOverlaps(own: ReservedCase, other: ReservedCase): Overlap[] {
     }
   }
   return overlaps;
-}
-
-/** Returns the times at which `minCount` or more of `spans` are open. */
-function findConcurrentSpans(spans: readonly Span[], minCount: number): Span[] {
-  return spans.flatMap(({start}) => {
-    const descendingEnds = spans
-      .filter(span => span.start <= start && start < span.end)
-      .map(({end}) => end)
-      .sort((first, second) => second - first);
-    const end = descendingEnds[minCount - 1];
-    return end === undefined ? [] : [{start, end}];
-  });
 }
 
 function findMemberOverlaps(

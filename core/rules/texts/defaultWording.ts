@@ -1,5 +1,5 @@
 import type {Language} from '../../api/schemas/patients';
-import type {TextKind} from '../../api/schemas/texts';
+import type {TextKind} from '../../api/schemas/textKinds';
 
 // Plain apostrophes keep English in the GSM alphabet: one curly quote cuts a segment from 160 characters to 70.
 export const DEFAULT_WORDING: Record<TextKind, Record<Language, string>> = {

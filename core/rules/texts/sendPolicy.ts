@@ -4,7 +4,7 @@ import type {
   MessageReason,
   MessageStatus,
 } from '../../api/schemas/messageStatus';
-import {SCHEDULE_TEXT_KINDS, type TextKind} from '../../api/schemas/texts';
+import {SCHEDULE_TEXT_KINDS, type TextKind} from '../../api/schemas/textKinds';
 import {isInactive, isUpcoming} from '../caseStates';
 import {
   getLatestMilestone,

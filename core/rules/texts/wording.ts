@@ -1,7 +1,7 @@
 import {format, parseISO} from 'date-fns';
 import {es} from 'date-fns/locale/es';
 import type {Language} from '../../api/schemas/patients';
-import type {TextKind, Wording} from '../../api/schemas/texts';
+import type {TextKind, Wording} from '../../api/schemas/textKinds';
 import {toWallTime} from '../zonedTime';
 import {DEFAULT_WORDING} from './defaultWording';
 
@@ -11,7 +11,10 @@ const UNNAMED_PATIENT: Record<Language, string> = {
   es: 'su familiar',
 };
 
-export type TextFacts = {
+export type Placeholder =
+  'facility' | 'firstName' | 'time' | 'arrivalDate' | 'arrivalTime';
+
+type TextFacts = {
   facility: {name: string; timezone: string};
   language: Language;
   firstName: string;
@@ -82,4 +85,30 @@ export function composeText(
       (placeholder, name: string) => values.get(name) ?? placeholder,
     ),
   );
+}
+
+export function getPlaceholders(kind: TextKind): Placeholder[] {
+  return kind === 'reminder' || kind === 'time_changed'
+    ? ['facility', 'firstName', 'arrivalDate', 'arrivalTime']
+    : ['facility', 'firstName', 'time'];
+}
+
+/** Returns what is wrong with custom `wording`, for the admin to read, or null. */
+export function findWordingError(
+  kind: TextKind,
+  wording: string,
+): string | null {
+  const allowed = getPlaceholders(kind).map(name => `{${name}}`);
+  const unknown = wording
+    .match(PLACEHOLDER_PATTERN)
+    ?.find(placeholder => !allowed.includes(placeholder));
+  if (unknown) {
+    return `${unknown} is not a placeholder. Use ${allowed.join(', ')}.`;
+  }
+  if (/[{}]/.test(wording.replace(PLACEHOLDER_PATTERN, ''))) {
+    return 'A placeholder needs exactly one { before it and one } after it.';
+  }
+  return allowed.includes('{arrivalTime}') && !wording.includes('{arrivalTime}')
+    ? 'This text needs {arrivalTime}.'
+    : null;
 }

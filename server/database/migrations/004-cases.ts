@@ -36,6 +36,8 @@ create index on cases (facility_id, planned_start);
 create index on cases (facility_id, out_room_at) where out_room_at is not null;
 create index cases_running_idx on cases (facility_id) where state in ('in_room', 'in_progress', 'closing');
 create index on cases (patient_id);
+create index on cases (template_id, surgeon_id, out_room_at) where out_room_at is not null;
+create index on cases (facility_id, start_moved_at) where start_moved_at is not null;
 
 create table assignments (
   facility_id uuid not null,
@@ -71,6 +73,7 @@ create table absences (
   member_id uuid not null,
   starts_at timestamptz not null,
   ends_at timestamptz not null,
+  note text not null,
   primary key (facility_id, id),
   foreign key (facility_id, member_id) references members
 );

@@ -43,7 +43,8 @@ create index on messages (facility_id, claimed_at) include (phone_hash);
 create index on messages (patient_id);
 create index on messages (provider_id);
 create index messages_queued_idx on messages (sequence) where status = 'queued';
-create index messages_failed_idx on messages (case_id) where status = 'failed';
+create index messages_failed_by_case_idx on messages (case_id) where status = 'failed';
+create index messages_failed_by_day_idx on messages (facility_id, created_at) where status = 'failed';
 
 create table receipts (
   provider_id text primary key,

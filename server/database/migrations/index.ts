@@ -5,6 +5,8 @@ import patients from './003-patients';
 import cases from './004-cases';
 import messages from './005-messages';
 import notices from './006-notices';
+import shifts from './007-shifts';
+import replies from './008-replies';
 
 function createMigration(statements: string): Migration {
   return {
@@ -23,5 +25,7 @@ export const migrationProvider: MigrationProvider = {
     '004-cases': createMigration(cases),
     '005-messages': createMigration(messages),
     '006-notices': createMigration(notices),
+    '007-shifts': createMigration(shifts),
+    '008-replies': createMigration(replies),
   }),
 };

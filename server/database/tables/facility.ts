@@ -1,6 +1,7 @@
+import type {Absence, Shift, WeeklyShift} from '@core/api/schemas/availability';
 import type {MemberRole} from '@core/api/schemas/members';
 import type {Notice, NoticeKind} from '@core/api/schemas/notices';
-import type {ScheduleTextKind, Wording} from '@core/api/schemas/texts';
+import type {ScheduleTextKind, Wording} from '@core/api/schemas/textKinds';
 import type {Generated, JSONColumnType} from 'kysely';
 
 export type FacilityTables = {
@@ -32,6 +33,7 @@ export type FacilityTables = {
     role: MemberRole;
     active: Generated<boolean>;
     confirmed: Generated<boolean>;
+    weeklyShifts: JSONColumnType<WeeklyShift[], string | undefined>;
     pushToken: string | null;
     mutedNoticeKinds: Generated<NoticeKind[]>;
   };
@@ -42,11 +44,11 @@ export type FacilityTables = {
     memberId: string;
     isRead: Generated<boolean>;
   };
-  absences: {
+  absences: Omit<Absence, 'id'> & {facilityId: string; id: Generated<string>};
+  shiftOverrides: {
     facilityId: string;
-    id: Generated<string>;
+    date: string;
     memberId: string;
-    startsAt: string;
-    endsAt: string;
+    shifts: JSONColumnType<Shift[]>;
   };
 };

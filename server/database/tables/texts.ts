@@ -3,7 +3,7 @@ import type {
   MessageReason,
   MessageStatus,
 } from '@core/api/schemas/messageStatus';
-import type {TextKind} from '@core/api/schemas/texts';
+import type {TextKind} from '@core/api/schemas/textKinds';
 import type {Generated} from 'kysely';
 
 export type TextTables = {
@@ -41,6 +41,15 @@ export type TextTables = {
     claimedAt: string | null;
     createdAt: string;
     updatedAt: string;
+  };
+  replies: {
+    facilityId: string;
+    id: Generated<string>;
+    phoneHash: string;
+    body: string;
+    receivedAt: string;
+    handledAt: string | null;
+    handledByMemberId: string | null;
   };
   receipts: {
     providerId: string;

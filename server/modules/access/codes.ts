@@ -1,8 +1,8 @@
-import {randomInt} from 'node:crypto';
 import {CODE_LENGTH} from '@core/api/schemas/access';
 import {DAY_MS, toInstant} from '@core/rules/spans';
 import type {ServerContext} from '@server/context';
 import {computeKeyedHash} from '@server/keyedHash';
+import {randomInt} from 'node:crypto';
 
 // Omits the look-alike characters 0, O, 1, I and L.
 const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';

@@ -1,9 +1,9 @@
-import {randomBytes} from 'node:crypto';
 import {ApiError, createUnauthorizedError} from '@core/api/ApiError';
 import type {Profile, Session} from '@core/api/schemas/access';
 import {DAY_MS, toInstant} from '@core/rules/spans';
 import {getNowInstant, type ServerContext} from '@server/context';
 import {computeKeyedHash} from '@server/keyedHash';
+import {randomBytes} from 'node:crypto';
 import {signAccessToken} from './accessTokens';
 import {findProfile} from './profiles';
 

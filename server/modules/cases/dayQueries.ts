@@ -36,6 +36,16 @@ export async function addForecast<Case extends CaseRecord>(
   ).filter((forecast): forecast is Case & Forecast => ids.has(forecast.id));
 }
 
+export async function loadDayForecast(
+  context: FacilityContext,
+  date: string,
+): Promise<(ForecastInput & Forecast)[]> {
+  const cases = await loadDay(context, date, filter =>
+    loadForecastInputs(context, filter),
+  );
+  return forecastDay(cases, context.facility, context.clock.now());
+}
+
 export async function listDayCases(
   context: FacilityContext,
   date: string,

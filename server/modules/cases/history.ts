@@ -1,6 +1,7 @@
-import type {HistoryEvent} from '@core/api/schemas/history';
+import type {CaseHistory, HistoryEvent} from '@core/api/schemas/history';
 import {getNowInstant, type MemberScope} from '@server/context';
-import {insertInBatches} from '@server/database/expressions';
+import {insertInBatches, isAnyId} from '@server/database/expressions';
+import {requireVisibleCase} from './requireVisibleCase';
 
 export function recordHistory(
   scope: MemberScope,
@@ -16,4 +17,30 @@ export function recordHistory(
     })),
     rows => scope.database.insertInto('caseHistory').values(rows),
   );
+}
+
+export async function getCaseHistory(
+  scope: MemberScope,
+  caseId: string,
+): Promise<CaseHistory> {
+  const {database, facility} = scope;
+  await requireVisibleCase(scope, caseId);
+  const entries = await database
+    .selectFrom('caseHistory')
+    .selectAll()
+    .where(eb => eb.and({facilityId: facility.id, caseId}))
+    .orderBy('id', 'desc')
+    .execute();
+  const memberIds = entries.flatMap(({memberId, event}) =>
+    event.type === 'reassigned'
+      ? [memberId, ...event.addedMemberIds, ...event.removedMemberIds]
+      : [memberId],
+  );
+  const members = await database
+    .selectFrom('members')
+    .select(['id', 'displayName'])
+    .where('facilityId', '=', facility.id)
+    .where(isAnyId('id', memberIds))
+    .execute();
+  return {entries, members};
 }

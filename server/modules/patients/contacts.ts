@@ -6,6 +6,7 @@ import {requireContactCapacity} from '@core/rules/texts/consent';
 import {publishChange, runTransaction, type MemberScope} from '@server/context';
 import {isAnyId, mapUniqueViolation} from '@server/database/expressions';
 import {computeKeyedHash} from '@server/keyedHash';
+import {withdrawTexts} from '../texts/outbox';
 import {setConsent} from '../texts/setConsent';
 import {getContact, getPatient} from './patientQueries';
 
@@ -106,13 +107,29 @@ export function updateContact(
   });
 }
 
-/** Deletes `contacts` and erases their numbers from the consent log. */
+/** Deletes `contacts` and their replies, and erases their numbers from the consent log. */
 export async function deleteContacts(
   scope: MemberScope,
   contacts: readonly Contact[],
 ): Promise<void> {
   const ids = contacts.map(({id}) => id);
   await runTransaction(scope, async transaction => {
+    for (const {id, phoneE164} of contacts) {
+      await withdrawTexts(
+        transaction,
+        {contactId: id, status: 'queued'},
+        'no_consent',
+      );
+      await transaction.database
+        .deleteFrom('replies')
+        .where(eb =>
+          eb.and({
+            facilityId: scope.facility.id,
+            phoneHash: computeKeyedHash(scope.config, 'phone', phoneE164),
+          }),
+        )
+        .execute();
+    }
     await transaction.database
       .updateTable('consentChanges')
       .set({phoneE164: null})

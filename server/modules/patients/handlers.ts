@@ -1,6 +1,7 @@
 import type {patientRoutes} from '@core/api/routes/patients';
 import type {Handlers} from '@server/http/handlerTypes';
 import {createContact, deleteContacts, updateContact} from './contacts';
+import {deletePatient} from './deletePatient';
 import {getContact, getPatient, searchPatients} from './patientQueries';
 import {createPatient, updatePatient} from './savePatient';
 
@@ -10,6 +11,7 @@ export const patientHandlers: Handlers<typeof patientRoutes> = {
   createPatient: (scope, {body}) => createPatient(scope, body),
   updatePatient: (scope, {params, body}) =>
     updatePatient(scope, params.patientId, body),
+  deletePatient: (scope, {params}) => deletePatient(scope, params.patientId),
   createContact: (scope, {params, body}) =>
     createContact(scope, params.patientId, body),
   updateContact: (scope, {params, body}) =>

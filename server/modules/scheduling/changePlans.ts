@@ -1,10 +1,14 @@
 // Every change to a case's time, room or team goes through this file: one lock, one conflict check.
-import {ApiError, requireFound} from '@core/api/ApiError';
+import {requireFound} from '@core/api/ApiError';
 import type {CaseRecord, PlanFields} from '@core/api/schemas/cases';
 import {indexById} from '@core/collections';
 import {isInactive} from '@core/rules/caseStates';
 import {createStateError, requireActive} from '@core/rules/journey/transitions';
-import {createBlankCase, draftCase} from '@core/rules/scheduling/draftCase';
+import {
+  createBlankCase,
+  draftCase,
+  requireCurrentRevision,
+} from '@core/rules/scheduling/draftCase';
 import {
   checkPlanChanges,
   type CheckedPlanChange,
@@ -67,11 +71,6 @@ function getBaseCase(
   }
   const saved = requireFound(savedCase, 'case');
   if (request.type === 'reinstate') {
-    if (!isInactive(saved)) {
-      throw createStateError(
-        'Only a cancelled or no-show case can be reinstated.',
-      );
-    }
     // Clearing the references makes `draftCase` validate them again: the room may have been retired since.
     return {
       ...saved,
@@ -84,15 +83,18 @@ function getBaseCase(
       assignments: [],
     };
   }
-  if (request.fields.revision !== saved.revision) {
-    throw new ApiError(
-      409,
-      'stale',
-      'Someone else changed this case just now. Check it and try again.',
+  return saved;
+}
+
+function requireApplicable(request: PlanRequest, saved: CaseRecord): void {
+  if (request.type === 'edit') {
+    requireActive(saved);
+    requireCurrentRevision(saved, request.fields.revision);
+  } else if (!isInactive(saved)) {
+    throw createStateError(
+      'Only a cancelled or no-show case can be reinstated.',
     );
   }
-  requireActive(saved);
-  return saved;
 }
 
 async function draftChanges(
@@ -106,6 +108,7 @@ async function draftChanges(
   const plans = requests.map(request => {
     const saved = savedCases.get(request.caseId);
     return {
+      request,
       saved,
       base: getBaseCase(scope, request, saved),
       fields: {...saved, ...request.fields},
@@ -115,10 +118,13 @@ async function draftChanges(
     scope,
     plans.map(({fields}) => fields),
   );
-  return plans.map(({saved, base, fields}) => ({
-    saved,
-    draft: draftCase(base, fields, references),
-  }));
+  return plans.map(({request, saved, base, fields}) => {
+    const draft = draftCase(base, fields, references);
+    if (saved) {
+      requireApplicable(request, saved);
+    }
+    return {saved, draft};
+  });
 }
 
 /** Validates `requests` and finds their conflicts, without writing. */

@@ -1,9 +1,12 @@
-import {randomUUID} from 'node:crypto';
 import type {schedulingRoutes} from '@core/api/routes/scheduling';
 import type {Handlers} from '@server/http/handlerTypes';
+import {randomUUID} from 'node:crypto';
 import {getCaseDetail} from '../cases/caseDetail';
 import {listVisibleDayCases} from '../cases/dayQueries';
+import {getCaseHistory} from '../cases/history';
 import {changeCasePlan} from './changeCasePlan';
+import {cancelCase} from './deactivateCases';
+import {getTypicalDuration} from './getTypicalDuration';
 
 export const schedulingHandlers: Handlers<typeof schedulingRoutes> = {
   listCases: async (scope, {query}) => ({
@@ -22,4 +25,15 @@ export const schedulingHandlers: Handlers<typeof schedulingRoutes> = {
       {type: 'edit', caseId: params.caseId, fields: body},
       body.confirm,
     ),
+  cancelCase: (scope, {params, body}) =>
+    cancelCase(scope, params.caseId, body.reason),
+  reinstateCase: (scope, {params, body}) =>
+    changeCasePlan(
+      scope,
+      {type: 'reinstate', caseId: params.caseId, fields: body},
+      body.confirm,
+    ),
+  getCaseHistory: (scope, {params}) => getCaseHistory(scope, params.caseId),
+  getTypicalDuration: (scope, {params, query}) =>
+    getTypicalDuration(scope, params.templateId, query.surgeonId),
 };

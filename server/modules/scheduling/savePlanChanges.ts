@@ -77,6 +77,18 @@ function saveAssignments(
   );
 }
 
+export async function deleteConfirmedConflicts(
+  {database}: MemberScope,
+  caseIds: readonly string[],
+): Promise<void> {
+  await database
+    .deleteFrom('confirmedConflicts')
+    .where(eb =>
+      eb.or([isAnyId('caseId', caseIds), isAnyId('otherCaseId', caseIds)]),
+    )
+    .execute();
+}
+
 function saveConfirmedConflicts(
   {database}: MemberScope,
   changes: readonly PlanChange[],
@@ -142,15 +154,7 @@ export async function savePlanChanges(
       .where('facilityId', '=', facility.id)
       .where(isAnyId('caseId', editedIds))
       .execute();
-    await database
-      .deleteFrom('confirmedConflicts')
-      .where(eb =>
-        eb.or([
-          isAnyId('caseId', editedIds),
-          isAnyId('otherCaseId', editedIds),
-        ]),
-      )
-      .execute();
+    await deleteConfirmedConflicts(scope, editedIds);
   }
   await saveCases(scope, changes);
   await saveAssignments(scope, changes);

@@ -1,7 +1,7 @@
-import type {Server as HttpServer} from 'node:http';
 import {CHANGE_EVENT_NAME, type ChangeEvent} from '@core/api/schemas/sync';
 import type {Change, ServerContext} from '@server/context';
 import {createAdapter} from '@socket.io/postgres-adapter';
+import type {Server as HttpServer} from 'node:http';
 import {Server, type DefaultEventsMap} from 'socket.io';
 import {authenticate} from '../access/authenticate';
 import {createAdapterPool} from './createAdapterPool';

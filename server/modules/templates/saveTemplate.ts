@@ -1,10 +1,10 @@
-import {randomUUID} from 'node:crypto';
 import {ApiError} from '@core/api/ApiError';
 import type {Template, TemplateContent} from '@core/api/schemas/templates';
 import {requireSurgeon, requireTemplateOwner} from '@core/rules/access';
 import {RUNNING_STATES} from '@core/rules/caseStates';
 import {buildVersion} from '@core/rules/templates/buildVersion';
 import {getNowInstant, publishChange, type MemberScope} from '@server/context';
+import {randomUUID} from 'node:crypto';
 import {runWithFacilityLock} from '../facility/lockFacility';
 import {getRosterEntry} from '../roster/rosterQueries';
 import {getTemplate} from './templateQueries';

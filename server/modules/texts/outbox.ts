@@ -1,6 +1,6 @@
 // Writes to the delivery queue. Callers run these in the transaction of the change that causes the text.
 import type {BlockReason} from '@core/api/schemas/messageStatus';
-import type {CaseTextKind} from '@core/api/schemas/texts';
+import type {CaseTextKind} from '@core/api/schemas/textKinds';
 import {UNDO_WINDOW_MS} from '@core/rules/journey/progress';
 import {toInstant} from '@core/rules/spans';
 import {canReceiveTexts} from '@core/rules/texts/consent';
