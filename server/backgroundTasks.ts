@@ -1,3 +1,4 @@
+import {setTimeout as waitFor} from 'node:timers/promises';
 import type {Logger} from 'pino';
 
 export type BackgroundTasks = {
@@ -32,13 +33,13 @@ export function createBackgroundTasks(logger: Logger): BackgroundTasks {
     intervalMs: number,
     job: () => Promise<unknown>,
   ): void {
-    if (!isStopped) {
-      track(
-        description,
-        job().finally(() =>
-          setTimeout(repeat, intervalMs, description, intervalMs, job).unref(),
-        ),
+    function scheduleNextRun(): void {
+      void waitFor(intervalMs, undefined, {ref: false}).then(() =>
+        repeat(description, intervalMs, job),
       );
+    }
+    if (!isStopped) {
+      track(description, job().finally(scheduleNextRun));
     }
   }
 

@@ -65,15 +65,19 @@ const configSchema = z.object({
 
 export type ServerConfig = z.output<typeof configSchema>;
 
+export function omitEmptyValues(
+  environment: NodeJS.ProcessEnv,
+): NodeJS.ProcessEnv {
+  return Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value),
+  );
+}
+
 /** Reads the settings from `environment`, where an empty value counts as unset. */
 export function parseConfig(
   environment: Record<string, string | undefined>,
 ): ServerConfig {
-  const result = configSchema.safeParse(
-    Object.fromEntries(
-      Object.entries(environment).filter(([, value]) => value),
-    ),
-  );
+  const result = configSchema.safeParse(omitEmptyValues(environment));
   if (!result.success) {
     throw new StartupError(
       result.error.issues

@@ -40,7 +40,10 @@ export type ServerContext = {
 export type FacilityContext = ServerContext & {readonly facility: Facility};
 
 /** The context of a signed-in request. Every query made with it filters by `facility.id`. */
-export type MemberScope = FacilityContext & {readonly member: Member};
+export type MemberScope = FacilityContext & {
+  readonly member: Member;
+  readonly sessionId: string;
+};
 
 /** Runs `work` with a copy of `context` whose database is a transaction. Nested calls join the outer one. */
 export async function runTransaction<Context extends ServerContext, Result>(

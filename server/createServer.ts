@@ -10,6 +10,8 @@ import {deleteExpiredRows} from './database/deleteExpiredRows';
 import {createHttpServer} from './http/createHttpServer';
 import {createLogger} from './logger';
 import {createMailer} from './mailer';
+import {refreshBenchmarks} from './modules/insights/refreshBenchmarks';
+import {deleteUnusedMedia} from './modules/media/mediaStore';
 import {pushNotices} from './modules/notices/push';
 import {createSocketHub} from './modules/sync/createSocketHub';
 import {createDeliveryWorker} from './modules/texts/delivery/createDeliveryWorker';
@@ -90,6 +92,7 @@ export async function createServer({
   async function runSweep(): Promise<void> {
     await failExpiredClaims(context);
     await queueScheduleTexts(context);
+    await refreshBenchmarks(context);
   }
 
   return {
@@ -112,6 +115,9 @@ export async function createServer({
       tasks.repeat('sweep', SWEEP_INTERVAL_MS, runSweep);
       tasks.repeat('delete expired rows', HOUR_MS, () =>
         deleteExpiredRows(context),
+      );
+      tasks.repeat('delete unused media', HOUR_MS, () =>
+        deleteUnusedMedia(context),
       );
     },
     async runJobs(): Promise<void> {

@@ -30,6 +30,8 @@ export interface Backend {
     accessToken?: string,
   ): Promise<RouteResponse<Name>>;
   createSocket(listener: ChangeListener): ChangeSocket;
+  /** A request to this URL needs the bearer token. */
+  getMediaUrl(mediaId: string): string;
 }
 
 /** `Backend.sendRequest` with the caller's credentials bound. */

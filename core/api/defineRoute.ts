@@ -9,7 +9,11 @@ export type RouteDefinition = {
   summary: string;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** Makes the request multipart: `body` as a JSON field, followed by one file. */
+  upload?: {maxBytes: number; limitMessage: string};
   response: z.ZodType;
+  /** Answers with the media file that `response` names, instead of with JSON. */
+  isDownload?: true;
   /** Defaults to 200. */
   status?: 201;
 };

@@ -10,10 +10,14 @@ import {idInput} from './schemas/primitives';
 
 const MAX_REPORTED_ISSUES = 20;
 
-function parsePart(schema: z.ZodType | undefined, value: unknown): unknown {
-  const result = schema?.safeParse(value ?? {});
-  if (!result?.error) {
-    return result?.data;
+/** Parses `value`, or throws a 422 `ApiError` that names each invalid field. */
+export function parseInput<Output>(
+  schema: z.ZodType<Output>,
+  value: unknown,
+): Output {
+  const result = schema.safeParse(value ?? {});
+  if (result.success) {
+    return result.data;
   }
   const fields: Record<string, string> = {};
   for (const issue of result.error.issues.slice(0, MAX_REPORTED_ISSUES)) {
@@ -43,8 +47,9 @@ export function parseRequest<Name extends RouteName>(
     params: Object.fromEntries(
       Object.entries(input.params ?? {}).map(parseParam),
     ),
-    query: parsePart(route.query, input.query),
-    body: parsePart(route.body, input.body),
+    query: route.query && parseInput(route.query, input.query),
+    body: route.body && parseInput(route.body, input.body),
+    file: input.file,
   };
   return request as RouteRequest<Name>;
 }

@@ -1,13 +1,17 @@
 import type {z} from 'zod';
 import type {RouteDefinition} from './defineRoute';
 import {accessRoutes} from './routes/access';
+import {accountRoutes} from './routes/account';
 import {availabilityRoutes} from './routes/availability';
+import {checkInRoutes} from './routes/checkIn';
 import {facilityRoutes} from './routes/facility';
+import {insightRoutes} from './routes/insights';
 import {journeyRoutes} from './routes/journey';
 import {noticeRoutes} from './routes/notices';
 import {patientRoutes} from './routes/patients';
 import {rosterRoutes} from './routes/roster';
 import {schedulingRoutes} from './routes/scheduling';
+import {staffingRoutes} from './routes/staffing';
 import {syncRoutes} from './routes/sync';
 import {templateRoutes} from './routes/templates';
 import {textRoutes} from './routes/texts';
@@ -24,6 +28,10 @@ const routeTable = {
   ...textRoutes,
   ...schedulingRoutes,
   ...journeyRoutes,
+  ...staffingRoutes,
+  ...checkInRoutes,
+  ...insightRoutes,
+  ...accountRoutes,
 };
 
 type RouteTable = typeof routeTable;
@@ -50,7 +58,15 @@ type Infer<Schema, Side> = Side extends 'input'
   ? z.input<Schema>
   : z.output<Schema>;
 
-/** Has `params`, `query` and `body` only where the route declares them. */
+export type UploadFile = {
+  name: string;
+  sizeBytes: number | undefined;
+  /** What the platform's `FormData` takes: `{uri, name, type}` on a phone, and a `Blob` elsewhere. */
+  formDataValue: unknown;
+  onProgress?(fraction: number): void;
+};
+
+/** Has `params`, `query`, `body` and `file` only where the route declares them. */
 type RequestParts<Route extends RouteDefinition, Side> = ([
   ParamName<Route['path']>,
 ] extends [never]
@@ -61,7 +77,10 @@ type RequestParts<Route extends RouteDefinition, Side> = ([
     : {query?: undefined}) &
   (Route extends {body: infer Schema}
     ? {body: Infer<Schema, Side>}
-    : {body?: undefined});
+    : {body?: undefined}) &
+  (Route extends {upload: object}
+    ? {file: Side extends 'input' ? UploadFile : AsyncIterable<Uint8Array>}
+    : {file?: undefined});
 
 /** A request as a client writes it. */
 export type RouteInput<Name extends RouteName> = RequestParts<
@@ -81,4 +100,5 @@ export type UntypedRouteInput = {
   params?: Record<string, string>;
   query?: unknown;
   body?: unknown;
+  file?: unknown;
 };

@@ -8,7 +8,7 @@ function splitWords(text: string): string[] {
   return text.split(/\s+/).filter(Boolean);
 }
 
-function isNameWord(word: string): boolean {
+export function isNameWord(word: string): boolean {
   return !TITLE_PATTERN.test(word) && !SUFFIX_PATTERN.test(word);
 }
 

@@ -1,13 +1,16 @@
 import {ApiError} from '@core/api/ApiError';
 import {LIMITS} from '@core/limits';
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
+import staticFiles from '@fastify/static';
 import fastify, {
   type FastifyError,
   type FastifyInstance,
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
+import path from 'node:path';
 import type {ServerContext} from '../context';
 import {connectSender} from '../modules/texts/connectSender';
 import {registerRoutes} from './registerRoutes';
@@ -30,6 +33,8 @@ export async function createHttpServer(
         'Request failed',
       );
     }
+    // Discards the rest of a refused upload, or the client would stall before reading the response.
+    request.raw.unpipe().resume();
     return reply.code(apiError.status).send(apiError.toBody());
   }
 
@@ -40,6 +45,12 @@ export async function createHttpServer(
   });
   await http.register(helmet);
   await http.register(rateLimit, {global: false});
+  await http.register(multipart);
+  await http.register(staticFiles, {
+    root: path.resolve(config.MEDIA_DIR),
+    serve: false,
+    cacheControl: false,
+  });
   http.setErrorHandler(sendError);
   http.setNotFoundHandler((request, reply) =>
     sendError(

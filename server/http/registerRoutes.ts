@@ -4,8 +4,10 @@ import {
   getRoute,
   ROUTE_NAMES,
   type RouteName,
+  type RouteResponse,
   type UntypedRouteInput,
 } from '@core/api/routeTable';
+import {pick} from '@core/collections';
 import {requireAccess} from '@core/rules/access';
 import {MINUTE_MS} from '@core/rules/spans';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
@@ -13,6 +15,7 @@ import type {MemberScope, ServerContext} from '../context';
 import {authenticate} from '../modules/access/authenticate';
 import {handlers} from './handlers';
 import type {PublicScope} from './handlerTypes';
+import {readUpload} from './readUpload';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -21,7 +24,7 @@ declare module 'fastify' {
 }
 
 // TypeScript cannot relate a route name to its handler inside a loop. `Handlers` checks each pair.
-type UntypedHandler = (
+export type UntypedHandler = (
   scope: MemberScope | PublicScope,
   request: UntypedRouteInput,
 ) => Promise<unknown>;
@@ -78,7 +81,16 @@ export function registerRoutes(
           ...context,
           clientAddress: request.ip,
         };
-        const result = await handleRequest(scope, parseRequest(name, request));
+        const input = {
+          ...pick(request, ['params', 'query', 'body']),
+          ...(route.upload && (await readUpload(request, route.upload))),
+        };
+        const result = await handleRequest(scope, parseRequest(name, input));
+        if (route.isDownload) {
+          return reply
+            .header('cache-control', 'private, max-age=604800, immutable')
+            .sendFile((result as RouteResponse<'downloadMedia'>).storagePath);
+        }
         // Parsing strips every field that the route does not list.
         return reply
           .code(route.status ?? 200)

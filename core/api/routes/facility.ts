@@ -50,6 +50,7 @@ export const facilityRoutes = {
       hasTemplate: z.boolean(),
       hasContact: z.boolean(),
       hasCase: z.boolean(),
+      hasScheduleTexts: z.boolean(),
       isDismissed: z.boolean(),
     }),
   }),

@@ -32,9 +32,9 @@ export const noticeRoutes = {
     method: 'PUT',
     path: '/api/me/push-token',
     access: 'member',
-    summary: 'Save the token from `PushChannel.register()`, or clear it',
+    summary: 'Save the token from `PushChannel.register()`',
     body: z.object({
-      pushToken: createTextInput(2000, 'Expected a push token').nullable(),
+      pushToken: createTextInput(2000, 'Expected a push token'),
     }),
     response: emptySchema,
   }),

@@ -1,5 +1,8 @@
 import {z} from 'zod';
+import {LIMITS} from '../../limits';
 import {defineRoute} from '../defineRoute';
+import {mediaKindSchema, mediaSchema} from '../schemas/media';
+import {emptySchema} from '../schemas/primitives';
 import {
   templateInput,
   templateSchema,
@@ -29,6 +32,36 @@ export const templateRoutes = {
     body: templateInput,
     response: templateSchema,
     status: 201,
+  }),
+  setTemplateArchived: defineRoute({
+    method: 'PATCH',
+    path: '/api/templates/:templateId',
+    access: 'surgeon',
+    summary: 'Archive a template, or restore it',
+    body: z.object({archived: z.boolean()}),
+    response: emptySchema,
+  }),
+  uploadMedia: defineRoute({
+    method: 'POST',
+    path: '/api/media',
+    access: 'surgeon',
+    summary: 'Store a photo or video for a template, without its location',
+    body: z.object({kind: mediaKindSchema.default('photo')}),
+    upload: {
+      maxBytes: LIMITS.mediaUploadBytes,
+      limitMessage:
+        'A file can be up to 100 MB. Choose a shorter video or a smaller photo.',
+    },
+    response: mediaSchema,
+    status: 201,
+  }),
+  downloadMedia: defineRoute({
+    method: 'GET',
+    path: '/api/media/:mediaId',
+    access: 'member',
+    summary: 'Fetch a photo or video; supports range requests',
+    response: mediaSchema.pick({storagePath: true}),
+    isDownload: true,
   }),
   updateTemplate: defineRoute({
     method: 'PUT',

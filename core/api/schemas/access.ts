@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {facilitySchema, facilitySettingsInput} from './facility';
 import {displayNameInput, memberSchema, teamRoleSchema} from './members';
-import {emailInput} from './primitives';
+import {createOptionalTextInput, emailInput} from './primitives';
 
 export const CODE_LENGTH = 6;
 
@@ -48,6 +48,16 @@ export const passwordResetInput = z.object({
   email: emailInput,
   code: codeInput,
   password: newPasswordInput,
+});
+
+export const passwordChangeInput = z.object({
+  currentPassword: signInInput.shape.password,
+  newPassword: newPasswordInput,
+});
+
+export const profileInput = z.object({
+  displayName: displayNameInput,
+  phone: createOptionalTextInput(60).default(''),
 });
 
 export const profileSchema = z.object({

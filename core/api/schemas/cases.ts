@@ -49,16 +49,17 @@ const conflictKindSchema = z.enum([
 ]);
 export type ConflictKind = z.output<typeof conflictKindSchema>;
 
-export type Conflict = {
+export const conflictSchema = z.object({
   /** Opaque. Send it back in `confirm.keys` to accept this conflict. */
-  key: string;
-  kind: ConflictKind;
-  caseId?: string;
-  memberId?: string;
-  from: string;
-  to: string;
-  overlapMin: number;
-};
+  key: z.string(),
+  kind: conflictKindSchema,
+  caseId: idSchema.optional(),
+  memberId: idSchema.optional(),
+  from: instantSchema,
+  to: instantSchema,
+  overlapMin: z.number(),
+});
+export type Conflict = z.output<typeof conflictSchema>;
 
 const assignmentInput = z
   .object({

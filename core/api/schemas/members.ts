@@ -33,6 +33,7 @@ export const memberSchema = z.object({
   facilityId: idSchema,
   displayName: z.string(),
   role: memberRoleSchema,
+  phone: z.string().nullable(),
   active: z.boolean(),
   /** False for someone who joined with the facility code, until an admin confirms them. */
   confirmed: z.boolean(),
@@ -44,5 +45,8 @@ export const rosterEntrySchema = memberSchema.extend({
   email: z.string().nullable(),
   invitedEmail: z.string().nullable(),
   inviteExpiresAt: instantSchema.nullable(),
+  weeklyShifts: z.array(
+    z.object({weekday: z.number(), start: z.string(), end: z.string()}),
+  ),
 });
 export type RosterEntry = z.output<typeof rosterEntrySchema>;

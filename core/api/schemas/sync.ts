@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 /** The groups of data that the app refetches together. */
-const TOPICS = [
+export const TOPICS = [
   'facility',
   'roster',
   'templates',

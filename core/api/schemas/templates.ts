@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {LIMITS} from '../../limits';
+import {mediaSchema} from './media';
 import {teamRoleSchema, type TeamRole} from './members';
 import {
   createIdInput,
@@ -11,7 +12,7 @@ import {
   instantSchema,
 } from './primitives';
 
-const DEFAULT_REQUIRED_ROLES: TeamRole[] = [
+export const DEFAULT_REQUIRED_ROLES: TeamRole[] = [
   'surgeon',
   'nurse',
   'scrub',
@@ -24,12 +25,15 @@ const patientMessageKeySchema = z.enum([
   'general_update',
 ]);
 
+/** The length of a case until a template or the user says otherwise. */
+export const DEFAULT_CASE_MIN = 60;
+
 export const caseMinutesInput = createIntegerInput(
   LIMITS.minCaseMin,
   LIMITS.maxCaseMin,
 );
 
-const stepInput = z.object({
+export const stepInput = z.object({
   /** Send a step's id back to keep its identity in the next version. */
   id: idInput.optional(),
   title: createTextInput(80, 'Enter a title'),
@@ -40,14 +44,16 @@ const stepInput = z.object({
   expectedMin: createIntegerInput(1, LIMITS.maxCaseMin)
     .nullable()
     .default(null),
+  media: z.array(z.object({mediaId: idInput})).default([]),
 });
 
-const setupItemInput = z.object({
+export const setupItemInput = z.object({
   id: idInput.optional(),
   section: createTextInput(60, 'Enter a section'),
   name: createTextInput(80, 'Enter the item’s name'),
   qty: createIntegerInput(1, 999),
   required: z.boolean(),
+  photoId: idInput.nullable().default(null),
 });
 
 export const templateInput = z.object({
@@ -86,6 +92,7 @@ export const stepSchema = z.object({
   milestone: z.boolean(),
   patientMessageKey: patientMessageKeySchema.nullable(),
   expectedMin: z.number().nullable(),
+  media: z.array(mediaSchema),
 });
 export type TemplateStep = z.output<typeof stepSchema>;
 
@@ -95,6 +102,7 @@ export const setupItemSchema = z.object({
   name: z.string(),
   qty: z.number(),
   required: z.boolean(),
+  photoId: idSchema.nullable(),
 });
 export type SetupItem = z.output<typeof setupItemSchema>;
 

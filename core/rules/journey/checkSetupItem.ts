@@ -1,5 +1,5 @@
 import {requireFound} from '../../api/ApiError';
-import {getSetupProgress} from './progress';
+import {getUncheckedRequiredItems} from './progress';
 import type {Transition} from './types';
 
 export function checkSetupItem(
@@ -27,6 +27,5 @@ export function checkSetupItem(
       byMemberName: actor.displayName,
     },
   ];
-  const {readyCount, requiredCount} = getSetupProgress(progress);
-  progress.setupComplete = readyCount === requiredCount;
+  progress.setupComplete = getUncheckedRequiredItems(progress).length === 0;
 }

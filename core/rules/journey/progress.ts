@@ -4,7 +4,7 @@ import {
   type Milestone,
   type StepEvent,
 } from '../../api/schemas/cases';
-import type {TemplateStep} from '../../api/schemas/templates';
+import type {SetupItem, TemplateStep} from '../../api/schemas/templates';
 import {isInactive} from '../caseStates';
 import {SECOND_MS} from '../spans';
 import type {CaseProgress} from './types';
@@ -88,19 +88,19 @@ export function getCurrentStep({
   return steps[stepEvents.filter(({doneAt}) => doneAt).length];
 }
 
-export type SetupProgress = {readyCount: number; requiredCount: number};
-
-/** Counts required items only. */
-export function getSetupProgress({
+export function getUncheckedRequiredItems({
   setupItems,
   setupChecks,
-}: Pick<CaseProgress, 'setupItems' | 'setupChecks'>): SetupProgress {
+}: Pick<CaseProgress, 'setupItems' | 'setupChecks'>): SetupItem[] {
   const checkedIds = new Set(
     setupChecks.filter(({checked}) => checked).map(({itemId}) => itemId),
   );
-  const requiredItems = setupItems.filter(({required}) => required);
-  return {
-    readyCount: requiredItems.filter(({id}) => checkedIds.has(id)).length,
-    requiredCount: requiredItems.length,
-  };
+  return setupItems.filter(({id, required}) => required && !checkedIds.has(id));
+}
+
+/** Returns the whole seconds left of the Undo window that opened at `doneAt`. Zero or less once it has closed. */
+export function getUndoSecondsLeft(doneAt: string, now: number): number {
+  return Math.ceil(
+    (UNDO_WINDOW_MS - Math.max(0, now - Date.parse(doneAt))) / SECOND_MS,
+  );
 }

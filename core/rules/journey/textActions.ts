@@ -1,7 +1,7 @@
 import type {TextPrompt} from '../../api/schemas/cases';
 import {isInactive, isRunning} from '../caseStates';
 import {MINUTE_MS, toInstant} from '../spans';
-import {UNDO_WINDOW_MS} from './progress';
+import {getUndoSecondsLeft} from './progress';
 import type {CaseProgress, Transition} from './types';
 
 const GENERAL_UPDATE_INTERVAL_MS = 45 * MINUTE_MS;
@@ -17,8 +17,7 @@ export function getTextPrompt(
   }
   if (
     textPrompt &&
-    (textPrompt.type !== 'held' ||
-      now < Date.parse(textPrompt.at) + UNDO_WINDOW_MS)
+    (textPrompt.type !== 'held' || getUndoSecondsLeft(textPrompt.at, now) > 0)
   ) {
     return textPrompt;
   }

@@ -4,7 +4,7 @@ import type {Milestone} from '../../api/schemas/cases';
 import type {TemplateStep} from '../../api/schemas/templates';
 import {isInactive, isRunning} from '../caseStates';
 import {
-  getSetupProgress,
+  getUncheckedRequiredItems,
   hasPassedMilestone,
   TIMESTAMP_FIELDS,
 } from './progress';
@@ -77,12 +77,9 @@ export function clearMilestone(
 }
 
 export function logSetupOverride({progress, historyEvents}: Transition): void {
-  const {readyCount, requiredCount} = getSetupProgress(progress);
-  if (readyCount < requiredCount) {
-    historyEvents.push({
-      type: 'setup_overridden',
-      uncheckedCount: requiredCount - readyCount,
-    });
+  const uncheckedCount = getUncheckedRequiredItems(progress).length;
+  if (uncheckedCount > 0) {
+    historyEvents.push({type: 'setup_overridden', uncheckedCount});
   }
 }
 

@@ -1,6 +1,7 @@
 import type {StaffMember} from '../../api/schemas/availability';
 import type {Assignment} from '../../api/schemas/cases';
 import {groupBy, sortBy} from '../../collections';
+import {getTeamMemberIds} from '../access';
 import {findShiftAdvice, type Advice} from './advice';
 import type {DaySchedule} from './DaySchedule';
 import {findOverlaps, type Overlap} from './overlaps';
@@ -33,13 +34,15 @@ export function isSuggestible(
   return member.active && member.confirmed && member.role === role;
 }
 
-/** Rates every member for `slot` of `booking`: those free and on shift first, those with a conflict last. */
+/** Rates the members that pass `filter` for `slot` of `booking`: those free and on shift first, those with a conflict last. */
 export function rankCandidates(
   booking: Booking,
   slot: TeamSlot,
   day: DaySchedule,
+  filter: (member: StaffMember) => boolean,
 ): Candidate[] {
-  const staff = [...day.staff.values()];
+  const staff = [...day.staff.values()].filter(filter);
+  const staffIds = new Set(staff.map(({id}) => id));
   // One check with everyone assigned costs far less than one check per member.
   const trial = {
     ...booking,
@@ -60,7 +63,11 @@ export function rankCandidates(
   );
   const reservations = groupBy(
     day.cases
-      .filter(({id}) => id !== booking.id)
+      .filter(
+        other =>
+          other.id !== booking.id &&
+          getTeamMemberIds(other).some(id => staffIds.has(id)),
+      )
       .flatMap(other =>
         getMemberReservations(other, getReservedSpans(other, day.now)),
       ),

@@ -1,6 +1,6 @@
 import type {CaseRecord, Conflict, ConflictKind} from '../../api/schemas/cases';
 import {getBoundingSpan, sumMinutes, toInstant} from '../spans';
-import {findOverlaps, type Schedule} from './overlaps';
+import {findOverlaps, type Overlap, type Schedule} from './overlaps';
 import {getReservedSpans, type Booking} from './reservations';
 
 const DISTANT_FUTURE = Date.parse('2300-01-01T00:00:00Z');
@@ -18,6 +18,19 @@ export function getSubjectKey({
   memberId,
 }: ConflictSubject): string {
   return [kind, caseId, memberId].filter(Boolean).join(':');
+}
+
+export function toConflictFacts({
+  spans,
+  ...subject
+}: Overlap): Omit<Conflict, 'key'> {
+  const {start, end} = getBoundingSpan(spans);
+  return {
+    ...subject,
+    from: toInstant(start),
+    to: toInstant(end),
+    overlapMin: sumMinutes(spans),
+  };
 }
 
 export function hasConflict(
@@ -50,32 +63,32 @@ export function findConflicts(
       getReservedSpans(timing, DISTANT_FUTURE),
     ).map(overlap => [getSubjectKey(overlap), sumMinutes(overlap.spans)]),
   );
-  return overlaps.map(({spans, ...subject}) => {
-    const subjectKey = getSubjectKey(subject);
-    const {start, end} = getBoundingSpan(spans);
+  return overlaps.map(overlap => {
+    const subjectKey = getSubjectKey(overlap);
     return {
-      ...subject,
+      ...toConflictFacts(overlap),
       key: `${subjectKey}/${keyMinutes.get(subjectKey) ?? 0}`,
-      from: toInstant(start),
-      to: toInstant(end),
-      overlapMin: sumMinutes(spans),
     };
   });
 }
 
-/** True if one of `confirmedKeys` was issued for this conflict when it was at least as long. */
-export function isConfirmedBy(
-  conflict: Conflict,
+function parseKey(key: string): [subjectKey: string, minutes: number] {
+  const [subjectKey = '', minutes] = key.split('/');
+  return [subjectKey, Number(minutes)];
+}
+
+/** True if each conflict has a key in `confirmedKeys` that was issued when it was at least as long. */
+export function areConfirmedBy(
+  conflicts: readonly Conflict[],
   confirmedKeys: readonly string[],
 ): boolean {
-  const [subjectKey, minutes] = conflict.key.split('/');
-  return confirmedKeys.some(key => {
-    const [confirmedSubjectKey, confirmedMinutes] = key.split('/');
-    return (
-      confirmedSubjectKey === subjectKey &&
-      Number(confirmedMinutes) >= Number(minutes)
+  const confirmedMinutes = new Map(confirmedKeys.map(parseKey));
+  return conflicts
+    .map(({key}) => parseKey(key))
+    .every(
+      ([subjectKey, minutes]) =>
+        minutes <= (confirmedMinutes.get(subjectKey) ?? -1),
     );
-  });
 }
 
 /**

@@ -22,6 +22,19 @@ export type PlanReferences = {
   >;
 };
 
+/** The journey of a case that is newly booked or reinstated. */
+export const NO_PROGRESS = {
+  calledAt: null,
+  checkedInAt: null,
+  inRoomAt: null,
+  procedureStartedAt: null,
+  incisionAt: null,
+  closeAt: null,
+  outRoomAt: null,
+  destination: null,
+  estimatedEndAt: null,
+};
+
 /** A case before its first plan is applied. */
 export function createBlankCase(facilityId: string, id: string): CaseRecord {
   return {
@@ -43,15 +56,7 @@ export function createBlankCase(facilityId: string, id: string): CaseRecord {
     plannedMin: 0,
     assignments: [],
     confirmedConflicts: [],
-    calledAt: null,
-    checkedInAt: null,
-    inRoomAt: null,
-    procedureStartedAt: null,
-    incisionAt: null,
-    closeAt: null,
-    outRoomAt: null,
-    destination: null,
-    estimatedEndAt: null,
+    ...NO_PROGRESS,
     cancelReason: null,
     setupComplete: false,
     textsPaused: false,

@@ -56,12 +56,15 @@ function replaceResources(
     if (!conflicts.some(({memberId}) => memberId === assignment.memberId)) {
       return assignment;
     }
-    const candidate = rankCandidates(original, assignment, day).filter(
-      ({member, overlaps, shiftAdvice}) =>
-        isSuggestible(member, assignment.role) &&
-        !takenIds.has(member.id) &&
-        overlaps.length === 0 &&
-        shiftAdvice?.side !== 'whole',
+    const candidate = rankCandidates(
+      original,
+      assignment,
+      day,
+      member =>
+        isSuggestible(member, assignment.role) && !takenIds.has(member.id),
+    ).filter(
+      ({overlaps, shiftAdvice}) =>
+        overlaps.length === 0 && shiftAdvice?.side !== 'whole',
     )[rank];
     if (!candidate) {
       return assignment;

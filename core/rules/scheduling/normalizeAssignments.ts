@@ -1,7 +1,10 @@
 import {createFieldError} from '../../api/ApiError';
 import type {Assignment} from '../../api/schemas/cases';
 
-function isDuplicate(first: Assignment, second: Assignment): boolean {
+export function isDuplicateAssignment(
+  first: Assignment,
+  second: Assignment,
+): boolean {
   return (
     first.memberId === second.memberId &&
     first.role === second.role &&
@@ -29,7 +32,7 @@ export function normalizeAssignments(
     if (
       assignments
         .slice(0, index)
-        .some(earlier => isDuplicate(earlier, assignment))
+        .some(earlier => isDuplicateAssignment(earlier, assignment))
     ) {
       throw createFieldError(
         'assignments',

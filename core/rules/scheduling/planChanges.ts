@@ -1,5 +1,7 @@
+import {ApiError} from '../../api/ApiError';
 import type {CaseRecord, Conflict} from '../../api/schemas/cases';
 import type {HistoryEvent} from '../../api/schemas/history';
+import {LIMITS} from '../../limits';
 import {getTeamMemberIds} from '../access';
 import {isInactive} from '../caseStates';
 import {DAY_MS} from '../spans';
@@ -69,6 +71,7 @@ export function checkPlanChanges(
     now,
   );
 
+  let conflictCount = 0;
   return changes.map(({saved, draft}) => {
     const allConflicts = findConflicts(
       draft,
@@ -83,6 +86,14 @@ export function checkPlanChanges(
           now,
         )
       : allConflicts;
+    conflictCount += conflicts.length;
+    if (conflictCount > LIMITS.conflictsPerRequest) {
+      throw new ApiError(
+        422,
+        'limit',
+        'These changes have over 10,000 conflicts. Check their dates, times and rooms.',
+      );
+    }
     const confirmedKeys = new Set(
       [...conflicts, ...draft.confirmedConflicts].map(getSubjectKey),
     );

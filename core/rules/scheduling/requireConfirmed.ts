@@ -1,6 +1,6 @@
 import {ApiError} from '../../api/ApiError';
 import type {CaseRecord, Confirmation, Conflict} from '../../api/schemas/cases';
-import {isConfirmedBy} from './conflicts';
+import {areConfirmedBy} from './conflicts';
 
 /** Throws a 409 that lists all `conflicts` unless `confirmation` covers each of them. */
 export function requireConfirmed(
@@ -8,11 +8,7 @@ export function requireConfirmed(
   confirmation: Confirmation | undefined,
   cases: readonly CaseRecord[],
 ): void {
-  if (
-    conflicts.every(conflict =>
-      isConfirmedBy(conflict, confirmation?.keys ?? []),
-    )
-  ) {
+  if (areConfirmedBy(conflicts, confirmation?.keys ?? [])) {
     return;
   }
   const conflictingIds = new Set(conflicts.map(({caseId}) => caseId));

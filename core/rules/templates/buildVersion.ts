@@ -1,5 +1,7 @@
-import {createFieldError} from '../../api/ApiError';
+import {createFieldError, requireFound} from '../../api/ApiError';
+import type {Media} from '../../api/schemas/media';
 import type {Template, TemplateContent} from '../../api/schemas/templates';
+import {findMediaLimitMessage} from './mediaLimits';
 
 export type TemplateVersion = Pick<
   Template,
@@ -38,9 +40,36 @@ function requireMilestoneOrder(steps: TemplateContent['steps']): void {
   }
 }
 
+export function listMediaIds({steps, setupItems}: TemplateContent): string[] {
+  return [
+    ...steps.flatMap(({media}) => media.map(({mediaId}) => mediaId)),
+    ...setupItems.flatMap(({photoId}) => photoId ?? []),
+  ];
+}
+
+function requireMedia(uploads: readonly Media[], id: string): Media {
+  return requireFound(
+    uploads.find(({mediaId}) => mediaId === id),
+    'photo or video',
+  );
+}
+
+function resolveStepMedia(
+  uploads: readonly Media[],
+  references: readonly {mediaId: string}[],
+): Media[] {
+  const media = references.map(({mediaId}) => requireMedia(uploads, mediaId));
+  const limitMessage = findMediaLimitMessage(media);
+  if (limitMessage) {
+    throw createFieldError('steps', limitMessage);
+  }
+  return media;
+}
+
 /** Validates `content` and turns it into the next version. Steps and items without an id get one. */
 export function buildVersion(
   content: TemplateContent,
+  uploads: readonly Media[],
   generateId: () => string,
 ): TemplateVersion {
   const {name, procedureType, expectedMin, requiredRoles} = content;
@@ -48,12 +77,23 @@ export function buildVersion(
     ...step,
     id: step.id ?? generateId(),
     order: index + 1,
+    media: resolveStepMedia(uploads, step.media),
     milestone: step.milestone || step.patientMessageKey !== null,
   }));
   const setupItems = content.setupItems.map(item => ({
     ...item,
     id: item.id ?? generateId(),
   }));
+  if (
+    setupItems.some(
+      ({photoId}) => photoId && requireMedia(uploads, photoId).kind !== 'photo',
+    )
+  ) {
+    throw createFieldError(
+      'setupItems',
+      'A set-up item takes a photo, not a video.',
+    );
+  }
   requireUniqueIds('steps', steps);
   requireUniqueIds('setupItems', setupItems);
   requireMilestoneOrder(steps);

@@ -7,6 +7,9 @@ import messages from './005-messages';
 import notices from './006-notices';
 import shifts from './007-shifts';
 import replies from './008-replies';
+import media from './009-media';
+import insights from './010-insights';
+import staffing from './011-staffing';
 
 function createMigration(statements: string): Migration {
   return {
@@ -27,5 +30,8 @@ export const migrationProvider: MigrationProvider = {
     '006-notices': createMigration(notices),
     '007-shifts': createMigration(shifts),
     '008-replies': createMigration(replies),
+    '009-media': createMigration(media),
+    '010-insights': createMigration(insights),
+    '011-staffing': createMigration(staffing),
   }),
 };

@@ -26,6 +26,9 @@ export type CaseTables = {
   cases: Omit<CaseRecord, JoinedField | 'textsPaused'> & {
     textsPaused: Generated<boolean>;
     startMovedAt: string | null;
+    stepSeconds: Generated<number[]>;
+    lateStepCount: Generated<number>;
+    hasOpenRole: boolean;
     textPrompt: TextPrompt | null;
     textDecidedAt: string | null;
   };

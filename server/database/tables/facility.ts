@@ -1,7 +1,9 @@
 import type {Absence, Shift, WeeklyShift} from '@core/api/schemas/availability';
+import type {NameMatch} from '@core/api/schemas/imports';
 import type {MemberRole} from '@core/api/schemas/members';
 import type {Notice, NoticeKind} from '@core/api/schemas/notices';
 import type {ScheduleTextKind, Wording} from '@core/api/schemas/textKinds';
+import type {RememberedHeadings} from '@core/rules/import/matchColumns';
 import type {Generated, JSONColumnType} from 'kysely';
 
 export type FacilityTables = {
@@ -16,6 +18,10 @@ export type FacilityTables = {
     turnoverTargetMin: Generated<number>;
     supervisionLimit: Generated<number>;
     onboardingDismissed: Generated<boolean>;
+    /** Counts applied imports. It seeds their records' ids, so that no two imports generate the same. */
+    importCount: Generated<number>;
+    importHeadings: JSONColumnType<RememberedHeadings, string | undefined>;
+    importMatches: JSONColumnType<NameMatch[], string | undefined>;
     textWording: JSONColumnType<Wording[], string | undefined>;
     scheduleTextKinds: Generated<ScheduleTextKind[]>;
     createdAt: string;
@@ -31,6 +37,9 @@ export type FacilityTables = {
     id: Generated<string>;
     displayName: string;
     role: MemberRole;
+    /** Assignments in this role were made before the last role change, and need cover. */
+    previousRole: MemberRole | null;
+    phone: string | null;
     active: Generated<boolean>;
     confirmed: Generated<boolean>;
     weeklyShifts: JSONColumnType<WeeklyShift[], string | undefined>;

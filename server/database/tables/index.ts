@@ -1,6 +1,7 @@
 import type {AccessTables} from './access';
 import type {CaseTables} from './cases';
 import type {FacilityTables} from './facility';
+import type {InsightTables} from './insights';
 import type {PatientTables} from './patients';
 import type {TemplateTables} from './templates';
 import type {TextTables} from './texts';
@@ -11,4 +12,5 @@ export type Tables = AccessTables &
   TemplateTables &
   PatientTables &
   CaseTables &
-  TextTables;
+  TextTables &
+  InsightTables;

@@ -1,3 +1,4 @@
+import type {Media} from '@core/api/schemas/media';
 import type {TeamRole} from '@core/api/schemas/members';
 import type {SetupItem, TemplateStep} from '@core/api/schemas/templates';
 import type {Generated, JSONColumnType} from 'kysely';
@@ -11,12 +12,19 @@ export type TemplateTables = {
     archived: Generated<boolean>;
     updatedAt: string;
   };
+  media: Omit<Media, 'mediaId'> & {
+    facilityId: string;
+    id: string;
+    expiresAt: string | null;
+  };
   templateVersions: {
     facilityId: string;
     templateId: string;
     version: number;
     name: string;
     procedureType: string;
+    /** `procedureType` without letter case and spacing. */
+    procedureKey: Generated<string>;
     expectedMin: number;
     requiredRoles: TeamRole[];
     steps: JSONColumnType<TemplateStep[]>;

@@ -27,5 +27,5 @@ export async function authenticate(
   if (!profile?.member.active) {
     throw createUnauthorizedError();
   }
-  return {...context, ...profile};
+  return {...context, ...profile, sessionId};
 }

@@ -6,7 +6,7 @@ import {hash} from '@node-rs/argon2';
 import {getNowInstant, runTransaction} from '@server/context';
 import type {PublicScope} from '@server/http/handlerTypes';
 import {generateCode, hashCode} from './codes';
-import {replaceSessions} from './sessions';
+import {endOtherSessions, startSession} from './sessions';
 import {countAttempt, throttleFailures} from './throttle';
 
 const RESET_CODE_LIFETIME_MIN = 30;
@@ -65,7 +65,8 @@ export function resetPassword(
         if (!account) {
           throw createFieldError('code', 'This code is wrong or has expired.');
         }
-        return replaceSessions(transaction, account);
+        await endOtherSessions(transaction, account, []);
+        return startSession(transaction, account.id);
       });
     },
   );

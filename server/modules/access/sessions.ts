@@ -2,6 +2,7 @@ import {ApiError, createUnauthorizedError} from '@core/api/ApiError';
 import type {Profile, Session} from '@core/api/schemas/access';
 import {DAY_MS, toInstant} from '@core/rules/spans';
 import {getNowInstant, type ServerContext} from '@server/context';
+import {isAnyId} from '@server/database/expressions';
 import {computeKeyedHash} from '@server/keyedHash';
 import {randomBytes} from 'node:crypto';
 import {signAccessToken} from './accessTokens';
@@ -105,22 +106,30 @@ export async function endSession(
     .using('accounts')
     .whereRef('accounts.id', '=', 'sessions.accountId')
     .where(eb => eb.or({tokenHash, previousTokenHash: tokenHash}))
-    .returning('accounts.memberId')
+    .returning(['accounts.facilityId', 'accounts.memberId'])
     .executeTakeFirst();
   if (account) {
+    // A signed-out device must get no more pushes. Other devices register again when they start.
+    await context.database
+      .updateTable('members')
+      .set({pushToken: null})
+      .where(eb =>
+        eb.and({facilityId: account.facilityId, id: account.memberId}),
+      )
+      .execute();
     context.publish({type: 'accessChanged', memberId: account.memberId});
   }
 }
 
-/** Ends every session of `account` and starts a new one, after its password has changed. */
-export async function replaceSessions(
+export async function endOtherSessions(
   context: ServerContext,
   account: {id: string; memberId: string},
-): Promise<Session> {
+  keptSessionIds: readonly string[],
+): Promise<void> {
   await context.database
     .deleteFrom('sessions')
     .where('accountId', '=', account.id)
+    .where(eb => eb.not(isAnyId('id', keptSessionIds)))
     .execute();
   context.publish({type: 'accessChanged', memberId: account.memberId});
-  return startSession(context, account.id);
 }

@@ -20,6 +20,7 @@ export function getOnboarding({
       hasRows('templates').as('hasTemplate'),
       hasRows('contacts').as('hasContact'),
       hasRows('cases').as('hasCase'),
+      sql<boolean>`cardinality(schedule_text_kinds) > 0`.as('hasScheduleTexts'),
       'onboardingDismissed as isDismissed',
     ])
     .where('id', '=', facility.id)

@@ -2,12 +2,12 @@ import {ApiError} from '@core/api/ApiError';
 import type {Facility} from '@core/api/schemas/facility';
 import {getNowInstant, publishChange, type MemberScope} from '@server/context';
 import type {Tables} from '@server/database/tables';
-import type {Updateable} from 'kysely';
+import type {UpdateObject} from 'kysely';
 import {sendInviteMail} from '../access/sendInviteMail';
 
 export async function updateFacility(
   scope: MemberScope,
-  changes: Updateable<Tables['facilities']>,
+  changes: UpdateObject<Tables, 'facilities'>,
 ): Promise<Facility> {
   const {id} = scope.facility;
   const facility = await scope.database

@@ -1,7 +1,9 @@
 import {pick} from '@core/collections';
+import {countLateSteps, getStepSeconds} from '@core/rules/analytics';
 import type {MemberScope} from '@server/context';
 import {insertInBatches} from '@server/database/expressions';
 import type {StoredCase} from '../cases/caseDetail';
+import {scheduleBenchmarkRefresh} from '../insights/refreshBenchmarks';
 
 const PROGRESS_COLUMNS = [
   'state',
@@ -21,16 +23,25 @@ const PROGRESS_COLUMNS = [
 
 /** Writes what `applyCaseAction` changed. It copies only changed entries, so identity finds them. */
 export async function saveProgress(
-  {database}: MemberScope,
+  scope: MemberScope,
   before: StoredCase,
   after: StoredCase,
 ): Promise<void> {
+  const {database} = scope;
   const caseKey = {facilityId: after.facilityId, caseId: after.id};
   await database
     .updateTable('cases')
-    .set(pick(after, PROGRESS_COLUMNS))
+    .set({
+      ...pick(after, PROGRESS_COLUMNS),
+      stepSeconds: getStepSeconds(after.stepEvents),
+      lateStepCount: countLateSteps(after.stepEvents),
+    })
     .where(eb => eb.and(pick(after, ['facilityId', 'id'])))
     .execute();
+
+  if (before.outRoomAt || after.outRoomAt) {
+    await scheduleBenchmarkRefresh(scope, after.facilityId);
+  }
 
   if (after.stepEvents !== before.stepEvents) {
     const unchangedCount = after.stepEvents.filter(event =>

@@ -46,7 +46,7 @@ export async function pushNotices(
 
 export function savePushToken(
   scope: MemberScope,
-  pushToken: string | null,
+  pushToken: string,
 ): Promise<void> {
   const {facilityId, id} = scope.member;
   return runTransaction(scope, async ({database}) => {

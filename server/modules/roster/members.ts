@@ -2,6 +2,8 @@ import {ApiError} from '@core/api/ApiError';
 import type {RouteRequest} from '@core/api/routeTable';
 import type {RosterEntry} from '@core/api/schemas/members';
 import {publishChange, type FacilityContext} from '@server/context';
+import type {Tables} from '@server/database/tables';
+import {sql, type Updateable} from 'kysely';
 import {runWithFacilityLock} from '../facility/lockFacility';
 import {getRosterEntry} from './rosterQueries';
 
@@ -43,14 +45,20 @@ export async function requireRemainingAdmin({
 export function updateMember(
   context: FacilityContext,
   id: string,
-  changes: RouteRequest<'updateMember'>['body'],
+  changes: Updateable<Tables['members']>,
 ): Promise<RosterEntry> {
   const facilityId = context.facility.id;
   return runWithFacilityLock(context, async transaction => {
     const {database} = transaction;
     await database
       .updateTable('members')
-      .set({...changes, id})
+      .set({
+        ...changes,
+        id,
+        previousRole:
+          changes.role &&
+          sql`case when role = ${changes.role} then previous_role else role end`,
+      })
       .where(eb => eb.and({facilityId, id}))
       .execute();
     if (changes.active === false) {

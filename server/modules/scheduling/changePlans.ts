@@ -7,6 +7,7 @@ import {createStateError, requireActive} from '@core/rules/journey/transitions';
 import {
   createBlankCase,
   draftCase,
+  NO_PROGRESS,
   requireCurrentRevision,
 } from '@core/rules/scheduling/draftCase';
 import {
@@ -76,7 +77,7 @@ function getBaseCase(
       ...saved,
       state: 'scheduled',
       cancelReason: null,
-      checkedInAt: null,
+      ...NO_PROGRESS,
       patientId: '',
       roomId: '',
       surgeonId: '',

@@ -1,10 +1,14 @@
-import type {CaseDetail, CaseRecord} from '@core/api/schemas/cases';
+import type {
+  CaseDetail,
+  CaseRecord,
+  CaseSummary,
+} from '@core/api/schemas/cases';
 import type {HistoryEvent} from '@core/api/schemas/history';
 import {createStateError} from '@core/rules/journey/transitions';
 import type {MemberScope} from '@server/context';
 import {isAnyId} from '@server/database/expressions';
 import {sql} from 'kysely';
-import {getCaseDetail, getCaseRecord} from '../cases/caseDetail';
+import {forecastCase, getCaseDetail, getCaseRecord} from '../cases/caseDetail';
 import {recordHistory} from '../cases/history';
 import {requireVisibleCase} from '../cases/requireVisibleCase';
 import {runWithFacilityLock} from '../facility/lockFacility';
@@ -47,18 +51,38 @@ export async function deactivateCases(
   );
 }
 
-export async function cancelCase(
+/** `requireAllowed` runs under the case's lock, and throws if its state does not permit `event`. */
+export async function deactivateCase(
+  scope: MemberScope,
+  caseId: string,
+  event: Deactivation,
+  requireAllowed: (summary: CaseSummary) => void,
+): Promise<CaseDetail> {
+  await runWithFacilityLock(scope, async transaction => {
+    await requireVisibleCase(transaction, caseId);
+    const summary = await forecastCase(
+      transaction,
+      await getCaseRecord(transaction, caseId),
+    );
+    requireAllowed(summary);
+    await deactivateCases(transaction, [summary], event);
+  });
+  return getCaseDetail(scope, caseId);
+}
+
+export function cancelCase(
   scope: MemberScope,
   caseId: string,
   reason: string,
 ): Promise<CaseDetail> {
-  await runWithFacilityLock(scope, async transaction => {
-    await requireVisibleCase(transaction, caseId);
-    const record = await getCaseRecord(transaction, caseId);
-    if (record.state === 'completed' || record.state === 'cancelled') {
-      throw createStateError(`This case is already ${record.state}.`);
-    }
-    await deactivateCases(transaction, [record], {type: 'cancelled', reason});
-  });
-  return getCaseDetail(scope, caseId);
+  return deactivateCase(
+    scope,
+    caseId,
+    {type: 'cancelled', reason},
+    ({state}) => {
+      if (state === 'completed' || state === 'cancelled') {
+        throw createStateError(`This case is already ${state}.`);
+      }
+    },
+  );
 }

@@ -1,5 +1,7 @@
 import type {HistoryEvent} from '@core/api/schemas/history';
 import {pick} from '@core/collections';
+import {NO_PROGRESS} from '@core/rules/scheduling/draftCase';
+import {findOpenRoles} from '@core/rules/scheduling/openRoles';
 import {
   getHistoryEvents,
   type CheckedPlanChange,
@@ -23,7 +25,7 @@ const PLAN_COLUMNS = [
   'plannedStart',
   'plannedMin',
   'calledAt',
-  'checkedInAt',
+
   'cancelReason',
   'setupComplete',
 ] as const;
@@ -34,6 +36,7 @@ function saveCases(
 ): Promise<void> {
   const rows = changes.map(({saved, draft}) => ({
     ...pick(draft, ['facilityId', 'id', ...PLAN_COLUMNS]),
+    hasOpenRole: findOpenRoles(draft).length > 0,
     startMovedAt:
       saved && saved.plannedStart !== draft.plannedStart
         ? getNowInstant(scope)
@@ -46,7 +49,10 @@ function saveCases(
       .onConflict(conflict =>
         conflict.columns(['facilityId', 'id']).doUpdateSet({
           ...Object.fromEntries(
-            PLAN_COLUMNS.map(column => [column, sql.ref(`excluded.${column}`)]),
+            [...PLAN_COLUMNS, 'hasOpenRole'].map(column => [
+              column,
+              sql.ref(`excluded.${column}`),
+            ]),
           ),
           startMovedAt: sql`coalesce(excluded.start_moved_at, cases.start_moved_at)`,
         }),
@@ -141,6 +147,22 @@ async function reconcileSetupChecks(
     where (facility_id, id) = (${facility.id}, ${caseId})`.execute(database);
 }
 
+/** A reinstated case starts its journey again. Its history keeps the earlier milestones. */
+async function resetProgress(
+  {database, facility}: MemberScope,
+  caseId: string,
+): Promise<void> {
+  await database
+    .updateTable('cases')
+    .set(NO_PROGRESS)
+    .where(eb => eb.and({facilityId: facility.id, id: caseId}))
+    .execute();
+  await database
+    .deleteFrom('stepEvents')
+    .where(eb => eb.and({facilityId: facility.id, caseId}))
+    .execute();
+}
+
 export async function savePlanChanges(
   scope: MemberScope,
   changes: readonly CheckedPlanChange[],
@@ -175,6 +197,8 @@ export async function savePlanChanges(
   for (const {caseId, event} of historyEntries) {
     if (event.type === 'procedure_changed') {
       await reconcileSetupChecks(scope, caseId);
+    } else if (event.type === 'reinstated') {
+      await resetProgress(scope, caseId);
     } else if (event.type === 'patient_changed') {
       await detachCaseTexts(scope, caseId);
     }

@@ -1,6 +1,11 @@
 import type {templateRoutes} from '@core/api/routes/templates';
 import type {Handlers} from '@server/http/handlerTypes';
-import {createTemplate, updateTemplate} from './saveTemplate';
+import {getMediaFile, storeMedia} from '../media/mediaStore';
+import {
+  createTemplate,
+  setTemplateArchived,
+  updateTemplate,
+} from './saveTemplate';
 import {getTemplate, listTemplates} from './templateQueries';
 
 export const templateHandlers: Handlers<typeof templateRoutes> = {
@@ -11,6 +16,10 @@ export const templateHandlers: Handlers<typeof templateRoutes> = {
     ),
   }),
   getTemplate: (scope, {params}) => getTemplate(scope, params.templateId),
+  setTemplateArchived: (scope, {params, body}) =>
+    setTemplateArchived(scope, params.templateId, body.archived),
+  uploadMedia: (scope, {body, file}) => storeMedia(scope, body.kind, file),
+  downloadMedia: (scope, {params}) => getMediaFile(scope, params.mediaId),
   createTemplate: (scope, {body}) => createTemplate(scope, body),
   updateTemplate: (scope, {params, body}) =>
     updateTemplate(scope, params.templateId, body),

@@ -2,21 +2,26 @@ import {ApiError} from '@core/api/ApiError';
 import type {Template, TemplateContent} from '@core/api/schemas/templates';
 import {requireSurgeon, requireTemplateOwner} from '@core/rules/access';
 import {RUNNING_STATES} from '@core/rules/caseStates';
-import {buildVersion} from '@core/rules/templates/buildVersion';
+import {buildVersion, listMediaIds} from '@core/rules/templates/buildVersion';
 import {getNowInstant, publishChange, type MemberScope} from '@server/context';
 import {randomUUID} from 'node:crypto';
 import {runWithFacilityLock} from '../facility/lockFacility';
+import {retainMedia} from '../media/mediaStore';
 import {getRosterEntry} from '../roster/rosterQueries';
 import {getTemplate} from './templateQueries';
 
-async function saveVersion(
+export async function saveVersion(
   scope: MemberScope,
   {id, version, surgeonId}: Pick<Template, 'id' | 'version' | 'surgeonId'>,
   content: TemplateContent,
 ): Promise<Template> {
   requireSurgeon(await getRosterEntry(scope, surgeonId));
   requireTemplateOwner(scope.member, surgeonId);
-  const {steps, setupItems, ...fields} = buildVersion(content, randomUUID);
+  const {steps, setupItems, ...fields} = buildVersion(
+    content,
+    await retainMedia(scope, listMediaIds(content)),
+    randomUUID,
+  );
   const facilityId = scope.facility.id;
   const latest = {version, surgeonId, updatedAt: getNowInstant(scope)};
   await scope.database
@@ -72,6 +77,21 @@ export function createTemplate(
       content,
     ),
   );
+}
+
+export async function setTemplateArchived(
+  scope: MemberScope,
+  id: string,
+  archived: boolean,
+): Promise<void> {
+  const {facilityId, surgeonId} = await getTemplate(scope, id);
+  requireTemplateOwner(scope.member, surgeonId);
+  await scope.database
+    .updateTable('templates')
+    .set({archived})
+    .where(eb => eb.and({facilityId, id}))
+    .execute();
+  publishChange(scope, 'templates');
 }
 
 /** `content.version`, if given, is the version that was edited; saving over a newer one is refused. */
