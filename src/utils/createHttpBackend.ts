@@ -1,4 +1,8 @@
-import {ApiError, type ApiErrorBody} from '@core/api/ApiError';
+import {
+  ApiError,
+  createFieldError,
+  type ApiErrorBody,
+} from '@core/api/ApiError';
 import {
   NetworkError,
   type Backend,
@@ -11,12 +15,15 @@ import {
   type RouteName,
   type RouteResponse,
   type UntypedRouteInput,
+  type UploadFile,
 } from '@core/api/routeTable';
 import {CHANGE_EVENT_NAME} from '@core/api/schemas/sync';
-import axios, {isAxiosError} from 'axios';
+import {MINUTE_MS, SECOND_MS} from '@core/rules/spans';
+import axios, {isAxiosError, type AxiosRequestConfig} from 'axios';
 import {io} from 'socket.io-client';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+const UPLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
 
 function toBackendError(error: unknown): unknown {
   if (!isAxiosError<Partial<ApiErrorBody> | undefined>(error)) {
@@ -32,6 +39,20 @@ function toBackendError(error: unknown): unknown {
   );
 }
 
+function getUploadConfig(
+  body: unknown,
+  {formDataValue, onProgress}: UploadFile,
+): AxiosRequestConfig {
+  const data = new FormData();
+  data.append('body', JSON.stringify(body));
+  data.append('file', formDataValue as Blob);
+  return {
+    data,
+    timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: ({progress = 0}) => onProgress?.(progress),
+  };
+}
+
 export default function createHttpBackend(serverUrl: string): Backend {
   const client = axios.create({
     baseURL: serverUrl,
@@ -45,8 +66,16 @@ export default function createHttpBackend(serverUrl: string): Backend {
     input: RouteInput<Name>,
     accessToken?: string,
   ): Promise<RouteResponse<Name>> {
-    const {method, path} = getRoute(name);
-    const {params = {}, query, body} = input as UntypedRouteInput;
+    const {method, path, upload} = getRoute(name);
+    const {
+      params = {},
+      query,
+      body = {},
+      file,
+    } = input as UntypedRouteInput & {file?: UploadFile};
+    if (upload && file?.sizeBytes && file.sizeBytes > upload.maxBytes) {
+      throw createFieldError('file', upload.limitMessage);
+    }
     try {
       const response = await client.request<RouteResponse<Name>>({
         method,
@@ -54,8 +83,12 @@ export default function createHttpBackend(serverUrl: string): Backend {
           encodeURIComponent(params[paramName] ?? ''),
         ),
         params: query,
-        data: method === 'GET' ? undefined : (body ?? {}),
-        headers: {Authorization: accessToken && `Bearer ${accessToken}`},
+        data: method === 'GET' ? undefined : body,
+        headers: {
+          Authorization: accessToken && `Bearer ${accessToken}`,
+          'Content-Type': file ? 'multipart/form-data' : 'application/json',
+        },
+        ...(file && getUploadConfig(body, file)),
       });
       return response.data;
     } catch (error) {
@@ -78,5 +111,12 @@ export default function createHttpBackend(serverUrl: string): Backend {
     return socket;
   }
 
-  return {sendRequest, createSocket};
+  return {
+    sendRequest,
+    createSocket,
+    getMediaUrl: mediaId =>
+      client.getUri({
+        url: getRoute('downloadMedia').path.replace(':mediaId', mediaId),
+      }),
+  };
 }
