@@ -1,0 +1,45 @@
+import ActionButton from '@components/ActionButton';
+import EmptyState from '@components/EmptyState';
+import type {UploadFile} from '@core/api/routeTable';
+import useServices from '@hooks/useServices';
+import useSnackbar from '@hooks/useSnackbar';
+import translate from '@locales/translate';
+import {nanoid} from '@reduxjs/toolkit';
+import {useState, type ReactElement} from 'react';
+import ImportReview from './ImportReview';
+
+type Props = Readonly<{date: string}>;
+
+export default function ImportTool({date}: Props): ReactElement {
+  const {pickers} = useServices().device;
+  const {showResult} = useSnackbar();
+  const [selection, setSelection] = useState<{file: UploadFile; key: string}>();
+  const chooseFile = (): void =>
+    showResult(
+      pickers
+        .pickSpreadsheet()
+        .then(file => file && setSelection({file, key: nanoid()})),
+    );
+  if (selection) {
+    return (
+      <ImportReview
+        key={selection.key}
+        file={selection.file}
+        date={date}
+        onChooseFile={chooseFile}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="file-table-outline"
+      title={translate('staffing.import.choose')}
+      message={translate('staffing.import.chooseHint')}>
+      <ActionButton
+        icon="folder-open-outline"
+        label={translate('staffing.import.chooseFile')}
+        onPress={chooseFile}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,6 @@
+import SignUpForm from '@modules/AccessModule/Components/SignUpForm';
+import type {ReactElement} from 'react';
+
+export default function SignUpScreen(): ReactElement {
+  return <SignUpForm />;
+}
