@@ -145,6 +145,7 @@ describe('the team picker', () => {
       buildCase('new', '08:00', 60),
       buildAssignment(''),
       buildDay({staff, cases}),
+      () => true,
     );
 
   test('lists free members first and busy ones last', () => {
