@@ -25,7 +25,7 @@ export async function createHttpServer(
     error: FastifyError | ApiError,
     request: FastifyRequest,
     reply: FastifyReply,
-  ): FastifyReply {
+  ): void {
     const apiError = toApiError(error);
     if (apiError.status === 500) {
       logger.error(
@@ -35,7 +35,7 @@ export async function createHttpServer(
     }
     // Discards the rest of a refused upload, or the client would stall before reading the response.
     request.raw.unpipe().resume();
-    return reply.code(apiError.status).send(apiError.toBody());
+    reply.code(apiError.status).send(apiError.toBody());
   }
 
   const http = fastify({

@@ -26,6 +26,8 @@ type Props = Readonly<{
   subtitle?: string;
   form: FormStatus;
   submitLabel?: string;
+  /** Stays in view above the submit button. */
+  warning?: string;
   isDestructive?: boolean;
   /** Blocks submitting, such as during an upload. */
   isBusy?: boolean;
@@ -41,6 +43,7 @@ export default function FormSheet({
   subtitle,
   form,
   submitLabel,
+  warning,
   isDestructive,
   isBusy,
   isDocked,
@@ -51,6 +54,7 @@ export default function FormSheet({
   const {colors} = useAppTheme();
   const discardSheet = useDisclosure();
   const {isDirty, isSubmitting, errors} = form.formState;
+  const footerMessage = errors.root?.message ?? warning;
   const requestClose = isDirty ? discardSheet.open : onClose;
 
   const content = (
@@ -60,9 +64,9 @@ export default function FormSheet({
       onClose={requestClose}
       footer={
         <Column gap="sm" grow>
-          {errors.root && (
-            <Callout tone="danger" message={errors.root.message} />
-          )}
+          {footerMessage ? (
+            <Callout tone="danger" message={footerMessage} />
+          ) : null}
           <ActionButton
             size="large"
             label={submitLabel ?? translate('common.save')}

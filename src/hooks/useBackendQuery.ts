@@ -53,5 +53,5 @@ export default function useBackendQuery<Name extends RouteName>(
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     ...(refetchesOnShow && {staleTime: 0}),
     ...(isSnapshot && {gcTime: 0, staleTime: Infinity}),
-  }) as BackendQuery<Name>;
+  });
 }

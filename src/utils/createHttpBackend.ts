@@ -43,9 +43,9 @@ function getUploadConfig(
   body: unknown,
   {formDataValue, onProgress}: UploadFile,
 ): AxiosRequestConfig {
-  const data = new FormData();
+  const data: {append(name: string, value: unknown): void} = new FormData();
   data.append('body', JSON.stringify(body));
-  data.append('file', formDataValue as Blob);
+  data.append('file', formDataValue);
   return {
     data,
     timeout: UPLOAD_TIMEOUT_MS,

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {INVALID_MOBILE_MESSAGE} from '../../rules/phoneNumbers';
 import {messageReasonSchema, messageStatusSchema} from './messageStatus';
 import {
   createOptionalTextInput,
@@ -39,7 +38,7 @@ export const contactInput = z.object({
   /** As typed; read in the facility's country unless it has a country code. */
   phone: z
     .string()
-    .max(60, INVALID_MOBILE_MESSAGE)
+
     .meta({examples: ['(201) 555-0123']}),
   language: z.enum(LANGUAGES),
   consent: z.boolean(),

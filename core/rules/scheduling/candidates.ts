@@ -2,7 +2,7 @@ import type {StaffMember} from '../../api/schemas/availability';
 import type {Assignment} from '../../api/schemas/cases';
 import {groupBy, sortBy} from '../../collections';
 import {getTeamMemberIds} from '../access';
-import {findShiftAdvice, type Advice} from './advice';
+import {findShiftAdvice, getExpectedSpan, type Advice} from './advice';
 import type {DaySchedule} from './DaySchedule';
 import {findOverlaps, type Overlap} from './overlaps';
 import {
@@ -22,6 +22,8 @@ export type Candidate = {
   /** What assigning the member would conflict with. */
   overlaps: Overlap[];
   shiftAdvice: (Advice & {type: 'off_shift'}) | undefined;
+  /** A case that only the forecast says the member will still be in. */
+  forecastClash: Overlap | undefined;
   /** The start of the member's next case or the end of their shift, if either is on this day. */
   freeUntil: number | undefined;
 };
@@ -57,6 +59,15 @@ export function rankCandidates(
     ),
     ({memberId}) => memberId,
   );
+  const expectedSpans = new Map(
+    day.cases.map(summary => [summary.id, getExpectedSpan(summary)]),
+  ).set(booking.id, plannedSpan);
+  const forecastClashes = groupBy(
+    findOverlaps<Booking>(trial, day, ({id}) => [
+      expectedSpans.get(id) ?? plannedSpan,
+    ]),
+    ({memberId}) => memberId,
+  );
   const shiftAdvice = groupBy(
     findShiftAdvice(trial, plannedSpan, day),
     ({memberId}) => memberId,
@@ -87,6 +98,9 @@ export function rankCandidates(
       member,
       overlaps: overlaps.get(member.id) ?? [],
       shiftAdvice: shiftAdvice.get(member.id)?.[0],
+      forecastClash: forecastClashes
+        .get(member.id)
+        ?.find(({kind}) => kind === 'member'),
       freeUntil: limits.length > 0 ? Math.min(...limits) : undefined,
     };
   });
@@ -94,6 +108,7 @@ export function rankCandidates(
     candidates,
     candidate => candidate.overlaps.length > 0,
     candidate => candidate.shiftAdvice !== undefined,
+    candidate => candidate.forecastClash !== undefined,
     ({member}) => !member.confirmed,
   );
 }

@@ -17,6 +17,12 @@ import {MILESTONE_LABELS} from '../Helpers/milestoneLabels';
 type Props = Readonly<{detail: CaseDetail}>;
 
 const MARKER_SIZE = 26;
+const STRIP_SIZES = {
+  stepIndicatorSize: MARKER_SIZE,
+  currentStepIndicatorSize: MARKER_SIZE,
+  currentStepStrokeWidth: 0,
+  separatorStrokeWidth: 2,
+};
 
 export default function MilestoneStrip({detail}: Props): ReactElement {
   const {colors} = useAppTheme();
@@ -57,10 +63,7 @@ export default function MilestoneStrip({detail}: Props): ReactElement {
             )
           }
           customStyles={{
-            stepIndicatorSize: MARKER_SIZE,
-            currentStepIndicatorSize: MARKER_SIZE,
-            currentStepStrokeWidth: 0,
-            separatorStrokeWidth: 2,
+            ...STRIP_SIZES,
             separatorFinishedColor: colors.primary,
             separatorUnFinishedColor: colors.outlineVariant,
             stepIndicatorFinishedColor: colors.surface,

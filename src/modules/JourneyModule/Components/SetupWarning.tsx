@@ -14,7 +14,7 @@ export default function SetupWarning({detail}: Props): ReactElement | null {
     return null;
   }
   const items =
-    names.slice(0, MAX_LISTED_ITEMS).join(', ') +
+    names.slice(0, MAX_LISTED_ITEMS).join('; ') +
     (names.length > MAX_LISTED_ITEMS ? '…' : '');
   return (
     <Callout

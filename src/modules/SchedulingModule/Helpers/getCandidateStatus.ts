@@ -11,7 +11,7 @@ import {describeShiftLimit} from './describeAdvice';
 
 /** Says in a few words whether a member is free for a slot, and why not. */
 export default function getCandidateStatus(
-  {member, overlaps, shiftAdvice, freeUntil}: Candidate,
+  {member, overlaps, shiftAdvice, forecastClash, freeUntil}: Candidate,
   names: PlanNames,
   now: number,
 ): Status {
@@ -57,6 +57,15 @@ export default function getCandidateStatus(
       tone: 'warning',
       icon: 'clock-outline',
       label: describeShiftLimit(shiftAdvice, names),
+    };
+  }
+  if (forecastClash) {
+    return {
+      tone: 'warning',
+      icon: 'clock-alert-outline',
+      label: translate('booking.expectedIn', {
+        room: names.getCase(forecastClash.caseId)?.roomName ?? '',
+      }),
     };
   }
   return {

@@ -2,7 +2,7 @@ import type {IconName} from '@components/AppIcon';
 import type {Status} from '@components/StatusChip';
 import type {CaseRecord, CaseSummary} from '@core/api/schemas/cases';
 import {MEMBER_ROLES} from '@core/api/schemas/members';
-import {groupBy, sortBy} from '@core/collections';
+import {groupBy, pick, sortBy} from '@core/collections';
 import {isRunning} from '@core/rules/caseStates';
 import {splitName} from '@core/rules/personNames';
 import {getExpectedSpan} from '@core/rules/scheduling/advice';
@@ -32,17 +32,17 @@ import getRoomStatus from './getRoomStatus';
 import getStartDelayMin from './getStartDelayMin';
 import {assignLanes, type Lane} from './gridGeometry';
 
-/** What a block shows. `note` is its last line: the problem, the plan if it differs, or the state. */
+/** What a block shows. `notes` are in order of importance, since a short block has room for few. */
 export type BlockContent = {
   record: CaseRecord;
   span: Span;
   tone: Tone;
   icon: IconName;
   detail: string;
-  note: string;
+  notes: string[];
 };
 export type GridBlock = BlockContent & Lane;
-export type GridBand = {span: Span; label: string};
+export type GridBand = {span: Span; label: string; isOutlined?: boolean};
 export type GridColumn = {
   id: string;
   title: string;
@@ -51,47 +51,51 @@ export type GridColumn = {
   bands: GridBand[];
 };
 
+function getProblemStatus(
+  summary: CaseSummary,
+  {conflicts}: CaseIssues,
+): Status {
+  if (conflicts.length > 0) {
+    const isConfirmed = conflicts.every(conflict => conflict.isConfirmed);
+    return {
+      tone: 'danger',
+      icon: 'alert',
+      label: isConfirmed
+        ? translate('cases.confirmedConflict')
+        : translate('booking.conflictCount', {count: conflicts.length}),
+    };
+  }
+  const tone = isRunning(summary)
+    ? CASE_STATUSES[summary.state].tone
+    : 'warning';
+  const openRolesLabel = describeOpenRoles(summary);
+  return openRolesLabel
+    ? {tone, icon: 'account-question', label: openRolesLabel}
+    : {
+        tone,
+        icon: 'clock-alert-outline',
+        label: translate('board.needsAttention'),
+      };
+}
+
 function getBlockAppearance(
   summary: CaseSummary,
   issues: CaseIssues | undefined,
   time: TimeFormatter,
-): Pick<BlockContent, 'tone' | 'icon' | 'note'> {
-  const {tone, icon, label} = CASE_STATUSES[summary.state];
-  const plannedNote =
-    Math.abs(getStartDelayMin(summary)) >= 1 &&
-    translate('board.plannedAt', {time: time.formatTime(summary.plannedStart)});
-  if (issues?.conflicts.length) {
-    const isConfirmed = issues.conflicts.every(
-      conflict => conflict.isConfirmed,
-    );
-    return {
-      tone: 'danger',
-      icon: 'alert',
-      note: joinDetails(
-        isConfirmed
-          ? translate('cases.confirmedConflict')
-          : translate('booking.conflictCount', {
-              count: issues.conflicts.length,
-            }),
-        plannedNote,
-      ),
-    };
-  }
-  if (issues) {
-    const openRolesLabel = describeOpenRoles(summary);
-    return {
-      tone: isRunning(summary) ? tone : 'warning',
-      icon: openRolesLabel ? 'account-question' : 'clock-alert-outline',
-      note: joinDetails(
-        openRolesLabel || translate('board.needsAttention'),
-        plannedNote,
-      ),
-    };
-  }
+): Pick<BlockContent, 'tone' | 'icon' | 'notes'> {
+  const stateStatus = CASE_STATUSES[summary.state];
+  const problemStatus = issues && getProblemStatus(summary, issues);
+  const notes = [
+    problemStatus?.label,
+    getStartDelayMin(summary) !== 0 &&
+      translate('board.plannedAt', {
+        time: time.formatTime(summary.plannedStart),
+      }),
+    summary.state !== 'scheduled' && stateStatus.label,
+  ];
   return {
-    tone,
-    icon,
-    note: joinDetails(summary.state !== 'scheduled' && label, plannedNote),
+    ...pick(problemStatus ?? stateStatus, ['tone', 'icon']),
+    notes: notes.filter(note => typeof note === 'string'),
   };
 }
 
@@ -133,6 +137,7 @@ export function buildRoomColumns(
         bands: turnovers.map(span => ({
           span,
           label: translate('board.turnover'),
+          isOutlined: true,
         })),
       };
     });

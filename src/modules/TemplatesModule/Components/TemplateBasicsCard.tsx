@@ -1,5 +1,4 @@
 import ActionButton from '@components/ActionButton';
-import FieldRow from '@components/inputs/FieldRow';
 import NumberField from '@components/inputs/NumberField';
 import SelectField from '@components/inputs/SelectField';
 import TextField from '@components/inputs/TextField';
@@ -30,21 +29,21 @@ export default function TemplateBasicsCard({control}: Props): ReactElement {
         name="name"
         label={translate('templates.name')}
       />
-      <FieldRow>
-        <NumberField
+
+      <NumberField
+        control={control}
+        name="expectedMin"
+        label={translate('templates.expectedMinutes')}
+      />
+      {isAdmin && (
+        <SelectField
           control={control}
-          name="expectedMin"
-          label={translate('templates.expectedMinutes')}
+          name="surgeonId"
+          label={ROLE_LABELS.surgeon}
+          options={surgeonOptions}
         />
-        {isAdmin && (
-          <SelectField
-            control={control}
-            name="surgeonId"
-            label={ROLE_LABELS.surgeon}
-            options={surgeonOptions}
-          />
-        )}
-      </FieldRow>
+      )}
+
       <TextField
         control={control}
         name="procedureType"

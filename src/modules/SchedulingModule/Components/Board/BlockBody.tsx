@@ -25,8 +25,13 @@ export default function BlockBody({
 }: Props): ReactElement {
   const {tones} = useAppTheme();
   const {formatSpan, formatTime} = useFacilityTime();
-  const {record, span, tone, icon, detail, note} = content;
+  const {record, span, tone, icon, detail, notes} = content;
   const lineCount = Math.floor((height - spacing.xs) / LINE_HEIGHT);
+  const showsDetail = lineCount > (notes.length > 0 ? 3 : 2);
+  const shownNotes = notes.slice(
+    0,
+    Math.max(0, lineCount - (showsDetail ? 3 : 2)),
+  );
   const textProps = {tone, numberOfLines: 1, maxFontSizeMultiplier: 1.2};
   return (
     <View
@@ -48,19 +53,16 @@ export default function BlockBody({
           {record.procedureName}
         </AppText>
       )}
-      {lineCount > (note ? 3 : 2) && (
+      {showsDetail && (
         <AppText {...textProps} variant="bodySmall">
           {detail}
         </AppText>
       )}
-      {lineCount > 2 && (
-        <AppText
-          {...textProps}
-          numberOfLines={lineCount > 4 ? 2 : 1}
-          variant="labelSmall">
+      {shownNotes.map(note => (
+        <AppText key={note} {...textProps} variant="labelSmall">
           {note}
         </AppText>
-      )}
+      ))}
       {hasGrip && lineCount > 1 && (
         <View style={[styles.grip, {backgroundColor: tones[tone].text}]} />
       )}
@@ -85,8 +87,8 @@ const styles = StyleSheet.create({
   grip: {
     position: 'absolute',
     bottom: 3,
-    alignSelf: 'center',
-    width: 24,
+    right: spacing.sm,
+    width: 20,
     height: 3,
     borderRadius: 2,
     opacity: 0.3,

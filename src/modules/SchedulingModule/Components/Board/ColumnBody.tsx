@@ -49,14 +49,22 @@ function ColumnBody({
             sumMinutes([span]) >= MIN_LABELLED_BAND_MIN &&
             hasOverlap(span, geometry.day),
         )
-        .map(({span, label}) => (
+        .map(({span, label, isOutlined}) => (
           <View
             key={span.start}
             style={[
               styles.band,
               getFrame(geometry, span),
               span.start <= geometry.day.start && styles.leadingBand,
-              {backgroundColor: colors.background},
+              isOutlined
+                ? [
+                    styles.outlinedBand,
+                    {
+                      backgroundColor: colors.surface,
+                      borderColor: colors.outlineVariant,
+                    },
+                  ]
+                : {backgroundColor: colors.background},
             ]}>
             <AppText
               variant="bodySmall"
@@ -67,7 +75,7 @@ function ColumnBody({
           </View>
         ))}
       {column.blocks.map((block, blockIndex) => {
-        const {record, span, detail, note} = block;
+        const {record, span, detail, notes} = block;
         const frame = getFrame(geometry, span, block);
         return (
           <Touchable
@@ -77,7 +85,7 @@ function ColumnBody({
               column.title,
               formatSpan(span),
               detail,
-              note,
+              ...notes,
             )}
             onPress={() => onOpenCase(record.id)}
             onHoverIn={() => onHoverChange(true)}
@@ -111,6 +119,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
     pointerEvents: 'none',
   },
+  outlinedBand: {borderWidth: 1, borderStyle: 'dashed'},
   leadingBand: {justifyContent: 'flex-end'},
   block: {position: 'absolute'},
 });

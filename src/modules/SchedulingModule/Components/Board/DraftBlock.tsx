@@ -45,7 +45,7 @@ export default function DraftBlock({
         tone: 'danger',
         icon: 'alert',
         detail: describeConflict(firstConflict, names).title,
-        note: translate('booking.conflictCount', {count: conflicts.length}),
+        notes: [translate('booking.conflictCount', {count: conflicts.length})],
       }
     : {
         record: draft,
@@ -53,7 +53,7 @@ export default function DraftBlock({
         tone: 'brand',
         icon: 'check',
         detail: draft.roomName,
-        note: translate('booking.noConflicts'),
+        notes: [translate('booking.noConflicts')],
       };
   return (
     <View

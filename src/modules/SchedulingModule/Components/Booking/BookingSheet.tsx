@@ -20,8 +20,10 @@ import {
   toBookingValues,
   type BookingValues,
 } from '../../Helpers/bookingForm';
+import describeConflict from '../../Helpers/describeConflict';
 import formatPatientLabel from '../../Helpers/formatPatientLabel';
 import useBookingDraft, {type BookingDraft} from '../../Hooks/useBookingDraft';
+import usePlanNames from '../../Hooks/usePlanNames';
 import useSavePlan from '../../Hooks/useSavePlan';
 import ConflictSheet from '../Conflicts/ConflictSheet';
 import CaseFields from './CaseFields';
@@ -145,6 +147,8 @@ export default function BookingSheet({
     form.reset(getDefaultValues(target, facility.timezone));
   }
 
+  const names = usePlanNames(booking?.day.cases ?? []);
+  const firstConflict = booking?.conflicts[0];
   const labels = getLabels(saved);
   const conflictCount = booking?.conflicts.length ?? 0;
   return (
@@ -157,6 +161,7 @@ export default function BookingSheet({
             ? translate('booking.review', {count: conflictCount})
             : labels.submit
         }
+        warning={firstConflict && describeConflict(firstConflict, names).title}
         isDocked={isDocked}
         onClose={onClose}>
         {target.saved?.revision !== saved?.revision && (
