@@ -6,7 +6,7 @@ export default defineConfig({
   resolve: {alias: pathAliases},
   test: {
     include: ['test/{rules,server}/**/*.test.ts'],
-    globalSetup: 'test/support/createTemplateDatabase.ts',
+    globalSetup: 'test/support/setUpServerTests.ts',
     setupFiles: 'test/support/configurePropertyTests.ts',
     isolate: false,
     maxWorkers: 3,

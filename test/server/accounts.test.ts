@@ -7,9 +7,9 @@ import {
   signUpAdmin,
   TEST_PASSWORD,
 } from '../support/createTestFacility';
-import {useTestServer} from '../support/useTestServer';
+import {startTestServer} from '../support/startTestServer';
 
-const server = await useTestServer();
+const server = await startTestServer();
 const {sendRequest} = server.backend;
 
 const signIn = (email, password = TEST_PASSWORD) =>

@@ -4,10 +4,10 @@ import {
   createTestFacility,
   getRejection,
 } from '../support/createTestFacility';
+import {startTestServer} from '../support/startTestServer';
 import {toUtc} from '../support/time';
-import {useTestServer} from '../support/useTestServer';
 
-const server = await useTestServer();
+const server = await startTestServer();
 
 async function getConflicts(request) {
   const error = await getRejection(request);

@@ -1,9 +1,9 @@
 import {expect, test} from 'vitest';
 import {createTestFacility} from '../support/createTestFacility';
+import {startTestServer} from '../support/startTestServer';
 import {toUtc} from '../support/time';
-import {useTestServer} from '../support/useTestServer';
 
-const server = await useTestServer();
+const server = await startTestServer();
 
 async function createFacilityWithNurse() {
   const facility = await createTestFacility(server);

@@ -1,9 +1,9 @@
 import {sql} from 'kysely';
 import {describe, expect, test} from 'vitest';
 import {createTestFacility, generatePhone} from '../support/createTestFacility';
-import {useTestServer} from '../support/useTestServer';
+import {startTestServer} from '../support/startTestServer';
 
-const server = await useTestServer();
+const server = await startTestServer();
 
 async function createPatient(fullName = 'José O’Brien', mrn = 'A-20418') {
   const facility = await createTestFacility(server);

@@ -2,9 +2,9 @@ import {getRoute, ROUTE_NAMES} from '@core/api/routeTable';
 import {expect, test} from 'vitest';
 import {buildSampleRequest} from '../support/buildSampleRequest';
 import {createPopulatedFacility} from '../support/createPopulatedFacility';
-import {useTestServer} from '../support/useTestServer';
+import {startTestServer} from '../support/startTestServer';
 
-const server = await useTestServer();
+const server = await startTestServer();
 const ownFacility = await createPopulatedFacility(server);
 const otherFacility = await createPopulatedFacility(server);
 const nurse = await ownFacility.joinAs('nurse');

@@ -1,9 +1,9 @@
 import {describe, expect, test} from 'vitest';
 import {createTestFacility} from '../support/createTestFacility';
+import {startTestServer} from '../support/startTestServer';
 import {TEST_DATE, toUtc} from '../support/time';
-import {useTestServer} from '../support/useTestServer';
 
-const server = await useTestServer();
+const server = await startTestServer();
 
 describe('editing', () => {
   test('an edit made from a stale copy is refused', async () => {

@@ -1,8 +1,8 @@
 import {expect, onTestFinished, test} from 'vitest';
 import {createTestFacility} from '../support/createTestFacility';
-import {useTestServer} from '../support/useTestServer';
+import {startTestServer} from '../support/startTestServer';
 
-const server = await useTestServer();
+const server = await startTestServer();
 
 async function connectSocket(client) {
   await server.waitUntilIdle();

@@ -1,5 +1,6 @@
 import {getRoute, type RouteName} from '@core/api/routeTable';
 import {z} from 'zod';
+import {toUploadFile} from './files';
 import {TEST_DATE, toUtc} from './time';
 
 const STRING_SAMPLES = {
@@ -61,7 +62,7 @@ export function buildSampleRequest(
   name: RouteName,
   getId: (fieldName: string) => string,
 ) {
-  const {path, query, body} = getRoute(name);
+  const {path, query, body, upload} = getRoute(name);
   const buildPart = schema =>
     schema && buildSample(z.toJSONSchema(schema, {io: 'input'}), '', getId);
   return {
@@ -73,5 +74,6 @@ export function buildSampleRequest(
     ),
     query: buildPart(query),
     body: buildPart(body),
+    file: upload && toUploadFile('Patient,MRN\nSample,1'),
   };
 }

@@ -1,4 +1,5 @@
 import {createTestFacility} from './createTestFacility';
+import {createPhoto, toUploadFile} from './files';
 import {toUtc} from './time';
 
 /** Creates a facility with one record of every kind that a route can refer to. */
@@ -19,7 +20,12 @@ export async function createPopulatedFacility(server) {
     params: {memberId: nurse.id},
     body: {startsAt: toUtc('20:00'), endsAt: toUtc('21:00')},
   });
+  const {mediaId} = await admin.call('uploadMedia', {
+    file: toUploadFile(await createPhoto()),
+  });
   const ids = {
+    mediaId,
+    photoId: mediaId,
     absenceId: absence.id,
     caseId: booked.id,
     contactId: contact.id,

@@ -148,6 +148,14 @@ export async function createTestFacility(
       const contact = await addContact(booked.patientId, contactFields);
       return {booked, caseId: booked.id, contact, phone: contact.phoneE164};
     },
+    /** Books a case and records it as in the room from `inTime` to `outTime`. */
+    async completeCase(inTime, outTime, {date = TEST_DATE, ...fields} = {}) {
+      const {id} = await bookCase(inTime, {date, plannedMin: 5, ...fields});
+      await admin.recordMilestone(id, 'in_room', {at: toUtc(inTime, date)});
+      return admin.recordMilestone(id, 'in_recovery', {
+        at: toUtc(outTime, date),
+      });
+    },
     updateCase: ({id, revision}, changes) =>
       admin.call('updateCase', {
         params: {caseId: id},

@@ -14,7 +14,7 @@ import {createTestDatabase, TEST_SECRET} from './databases';
 import {toUtc} from './time';
 
 /** Starts a server on its own database for one test file. Its clock shows 06:00 at the start of each test. */
-export async function useTestServer({settings = {}, hasSender = true} = {}) {
+export async function startTestServer({settings = {}, hasSender = true} = {}) {
   const databaseUrl = await createTestDatabase(inject('templateUrl'));
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'suiteday-media-'));
   const inbox = await startMailInbox();

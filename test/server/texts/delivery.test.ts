@@ -1,15 +1,15 @@
 import {MINUTE_MS, SECOND_MS} from '@core/rules/spans';
 import {afterEach, describe, expect, test, vi} from 'vitest';
 import {createTestFacility} from '../../support/createTestFacility';
+import {startTestServer} from '../../support/startTestServer';
 import {TEST_DATE} from '../../support/time';
-import {useTestServer} from '../../support/useTestServer';
 
-const server = await useTestServer();
-const unapprovedServer = await useTestServer({
+const server = await startTestServer();
+const unapprovedServer = await startTestServer({
   settings: {APPROVED_FACILITIES: ''},
 });
-const senderlessServer = await useTestServer({hasSender: false});
-const limitedServer = await useTestServer({
+const senderlessServer = await startTestServer({hasSender: false});
+const limitedServer = await startTestServer({
   settings: {TEXTS_PER_FACILITY_PER_DAY: '1'},
 });
 const {sender} = server;

@@ -1,10 +1,10 @@
 import {MINUTE_MS, SECOND_MS, toInstant} from '@core/rules/spans';
 import {describe, expect, test} from 'vitest';
 import {createTestFacility} from '../../support/createTestFacility';
+import {startTestServer} from '../../support/startTestServer';
 import {toUtc} from '../../support/time';
-import {useTestServer} from '../../support/useTestServer';
 
-const server = await useTestServer();
+const server = await startTestServer();
 
 async function createCase(templateFields = {}) {
   const facility = await createTestFacility(server, templateFields);

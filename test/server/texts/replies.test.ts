@@ -1,9 +1,9 @@
 import {DAY_MS} from '@core/rules/spans';
 import {describe, expect, test} from 'vitest';
 import {createTestFacility} from '../../support/createTestFacility';
-import {useTestServer} from '../../support/useTestServer';
+import {startTestServer} from '../../support/startTestServer';
 
-const server = await useTestServer();
+const server = await startTestServer();
 
 async function createConversation(contactFields = {}) {
   const facility = await createTestFacility(server);

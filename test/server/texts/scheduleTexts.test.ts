@@ -1,9 +1,9 @@
 import {describe, expect, test} from 'vitest';
 import {createTestFacility} from '../../support/createTestFacility';
+import {startTestServer} from '../../support/startTestServer';
 import {toUtc} from '../../support/time';
-import {useTestServer} from '../../support/useTestServer';
 
-const server = await useTestServer();
+const server = await startTestServer();
 const TOMORROW = '2027-01-13';
 
 async function createCase(scheduleTextKinds, time = '13:00', date = TOMORROW) {
