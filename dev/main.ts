@@ -6,7 +6,6 @@ runProcess(async () => {
   const devServer = await startDevServer({
     environment: process.env,
     clock: Date,
-    seedsDemo: true,
   });
   // Imported on demand, so that `dev:server` does not load the bundler.
   const preview = process.argv.includes('--preview')

@@ -13,14 +13,12 @@ import {startMailInbox} from './standIns/startMailInbox';
 type DevServerOptions = {
   environment: Record<string, string | undefined>;
   clock: Clock;
-  seedsDemo: boolean;
 };
 
 /** Starts the real server with the local text sender, push channel and mail inbox. */
 export async function startDevServer({
   environment,
   clock,
-  seedsDemo,
 }: DevServerOptions): Promise<{url: string; close(): Promise<void>}> {
   const inbox = await startMailInbox();
   const config = parseConfig({
@@ -48,9 +46,7 @@ export async function startDevServer({
     inbox,
     pushes: pushChannel.pushes,
   });
-  if (seedsDemo) {
-    await seedDemo(server.context);
-  }
+  await seedDemo(server.context);
   const url = await server.listen();
   server.startJobs();
 

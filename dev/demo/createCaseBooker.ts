@@ -24,7 +24,7 @@ const FIRST_MRN = 20_301;
 const AREA_CODES = [201, 551, 732, 862, 908, 973];
 
 /** Numbers from 555-0100 to 555-0199 belong to nobody. */
-function getFictionalPhone(index: number): string {
+export function getFictionalPhone(index: number): string {
   return `${AREA_CODES[Math.floor(index / 100) % AREA_CODES.length]}55501${String(index % 100).padStart(2, '0')}`;
 }
 

@@ -3,6 +3,7 @@ import createHttpBackend from '@utils/createHttpBackend';
 import {createRoot} from 'react-dom/client';
 import App from '../../App';
 import {browserDevice} from './browserDevice';
+import {preventScrollAfterLongPress} from './preventScrollAfterLongPress';
 import './preview.css';
 
 const services: AppServices = {
@@ -12,6 +13,7 @@ const services: AppServices = {
   pushChannel: {register: async () => 'browser-preview'},
 };
 
+preventScrollAfterLongPress();
 const rootElement = document.getElementById('root');
 if (rootElement) {
   createRoot(rootElement).render(<App services={services} />);

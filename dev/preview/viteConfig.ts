@@ -1,6 +1,6 @@
 import {transformAsync} from '@babel/core';
 import path from 'node:path';
-import type {InlineConfig, Plugin} from 'vite';
+import {createLogger, type InlineConfig, type Logger, type Plugin} from 'vite';
 import pathAliases from '../../pathAliases';
 
 /** Libraries ship their browser code as `.web` files. The app has none. */
@@ -51,6 +51,16 @@ const workletsPlugin: Plugin = {
   },
 };
 
+/** Omits the stack trace that the proxy logs each time a page closes its socket. */
+function createQuietLogger(): Logger {
+  const logger = createLogger('error');
+  return {
+    ...logger,
+    error: (message, options) =>
+      message.includes('ws proxy') || logger.error(message, options),
+  };
+}
+
 /** Runs the phone app in a browser. It swaps `react-native` for `react-native-web`, and nothing else. */
 export function createViteConfig(
   mode: 'development' | 'production',
@@ -71,6 +81,7 @@ export function createViteConfig(
     root: __dirname,
     mode,
     logLevel: 'error',
+    customLogger: createQuietLogger(),
     define,
     plugins: [workletsPlugin],
     resolve: {

@@ -3,7 +3,7 @@ import type {ComponentProps, ComponentType, ReactElement} from 'react';
 import ScreenFrameProvider from './ScreenFrameProvider';
 
 type Props = Readonly<{
-  screens: Record<string, {component: ComponentType<never>}>;
+  screens: Record<string, ComponentType<never>>;
   firstScreen: string;
 }>;
 
@@ -28,7 +28,7 @@ export default function ScreenStack({
       initialRouteName={firstScreen}
       screenOptions={{headerShown: false}}
       screenLayout={renderScreenFrame}>
-      {Object.entries(screens).map(([name, {component}]) => (
+      {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen
           key={name}
           name={name}

@@ -1,20 +1,12 @@
 import type {LinkingOptions, ParamListBase} from '@react-navigation/native';
-import {APP_SCREENS, AUTH_SCREENS} from './screens';
+import {APP_PATHS, AUTH_PATHS} from './screenPaths';
 import {getSectionRouteName, SECTIONS} from './sections';
-
-function getPaths(
-  screens: Record<string, {path: string}>,
-): Record<string, string> {
-  return Object.fromEntries(
-    Object.entries(screens).map(([name, {path}]) => [name, path]),
-  );
-}
 
 const sectionConfigs = SECTIONS.map(section => {
   const config = {
-    path: APP_SCREENS[section.screen].path,
+    path: APP_PATHS[section.screen],
     initialRouteName: section.screen,
-    screens: {...getPaths(APP_SCREENS), [section.screen]: ''},
+    screens: {...APP_PATHS, [section.screen]: ''},
   };
   return [getSectionRouteName(section), config] as const;
 });
@@ -23,7 +15,7 @@ const sectionConfigs = SECTIONS.map(section => {
 const linking = {
   prefixes: ['suiteday://'],
   config: {
-    screens: {...getPaths(AUTH_SCREENS), ...Object.fromEntries(sectionConfigs)},
+    screens: {...AUTH_PATHS, ...Object.fromEntries(sectionConfigs)},
   },
 } as LinkingOptions<ParamListBase>;
 

@@ -26,50 +26,46 @@ import TemplateEditorScreen from '@screens/TemplateEditor/TemplateEditorScreen';
 import TemplatesScreen from '@screens/Templates/TemplatesScreen';
 import TextSettingsScreen from '@screens/TextSettings/TextSettingsScreen';
 import TodayScreen from '@screens/Today/TodayScreen';
+import {APP_PATHS, AUTH_PATHS} from './screenPaths';
 
 export const AUTH_SCREENS = {
-  SignIn: {component: SignInScreen, path: 'sign-in'},
-  SignUp: {component: SignUpScreen, path: 'sign-up'},
-  PasswordReset: {component: PasswordResetScreen, path: 'password-reset'},
-};
+  SignIn: SignInScreen,
+  SignUp: SignUpScreen,
+  PasswordReset: PasswordResetScreen,
+} satisfies Record<keyof typeof AUTH_PATHS, unknown>;
 
 /** Every section's stack has all of these, so any screen can open any other without leaving its section. */
 export const APP_SCREENS = {
-  Today: {component: TodayScreen, path: 'today'},
-  Schedule: {component: ScheduleScreen, path: 'schedule'},
-  CheckIn: {component: CheckInScreen, path: 'check-in'},
-  Patients: {component: PatientsScreen, path: 'patients'},
-  Staff: {component: StaffScreen, path: 'staff'},
-  Templates: {component: TemplatesScreen, path: 'templates'},
-  Analytics: {component: AnalyticsScreen, path: 'analytics'},
-  Benchmarks: {component: BenchmarksScreen, path: 'benchmarks'},
-  Settings: {component: SettingsScreen, path: 'settings'},
-  CaseDetail: {component: CaseDetailScreen, path: 'case/:caseId'},
-  CaseHistory: {component: CaseHistoryScreen, path: 'case/:caseId/history'},
-  Setup: {component: SetupScreen, path: 'case/:caseId/set-up'},
-  LiveWorkflow: {component: LiveWorkflowScreen, path: 'case/:caseId/live'},
-  FillRoles: {component: FillRolesScreen, path: 'fill-roles/:date'},
-  RoomTeam: {component: RoomTeamScreen, path: 'room-team/:date'},
-  MoveList: {component: MoveListScreen, path: 'move-list/:date'},
-  Import: {component: ImportScreen, path: 'import/:date'},
-  Patient: {component: PatientScreen, path: 'patient/:patientId'},
-  Member: {component: MemberScreen, path: 'member/:memberId'},
-  Cover: {component: CoverScreen, path: 'member/:memberId/cover'},
-  NewTemplate: {component: NewTemplateScreen, path: 'new-template'},
-  TemplateEditor: {
-    component: TemplateEditorScreen,
-    path: 'template/:templateId',
-  },
-  Notices: {component: NoticesScreen, path: 'notices'},
-  Facility: {component: FacilityScreen, path: 'facility'},
-  TextSettings: {component: TextSettingsScreen, path: 'message-templates'},
-};
+  Today: TodayScreen,
+  Schedule: ScheduleScreen,
+  CheckIn: CheckInScreen,
+  Patients: PatientsScreen,
+  Staff: StaffScreen,
+  Templates: TemplatesScreen,
+  Analytics: AnalyticsScreen,
+  Benchmarks: BenchmarksScreen,
+  Settings: SettingsScreen,
+  CaseDetail: CaseDetailScreen,
+  CaseHistory: CaseHistoryScreen,
+  Setup: SetupScreen,
+  LiveWorkflow: LiveWorkflowScreen,
+  FillRoles: FillRolesScreen,
+  RoomTeam: RoomTeamScreen,
+  MoveList: MoveListScreen,
+  Import: ImportScreen,
+  Patient: PatientScreen,
+  Member: MemberScreen,
+  Cover: CoverScreen,
+  NewTemplate: NewTemplateScreen,
+  TemplateEditor: TemplateEditorScreen,
+  Notices: NoticesScreen,
+  Facility: FacilityScreen,
+  TextSettings: TextSettingsScreen,
+} satisfies Record<keyof typeof APP_PATHS, unknown>;
 
 /** Each screen declares its own parameters, in its props. */
 type ParamListOf<Screens> = {
-  [Name in keyof Screens]: Screens[Name] extends {
-    component: (props: infer Props) => unknown;
-  }
+  [Name in keyof Screens]: Screens[Name] extends (props: infer Props) => unknown
     ? Props extends {route: {params: infer Params}}
       ? Params
       : undefined

@@ -68,7 +68,9 @@ export default function AuthCard({
               <ActionButton
                 variant="text"
                 label={translate('access.backToSignIn')}
-                onPress={navigation.goBack}
+                onPress={() =>
+                  navigation.navigate('SignIn', undefined, {pop: true})
+                }
               />
             )}
           </Row>

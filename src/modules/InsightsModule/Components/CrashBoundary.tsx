@@ -3,7 +3,7 @@ import EmptyState from '@components/EmptyState';
 import Screen from '@components/Screen';
 import useServices from '@hooks/useServices';
 import translate from '@locales/translate';
-import {useQueryClient} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import type {ReactElement, ReactNode} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import toErrorReport from '../Helpers/toErrorReport';
@@ -12,10 +12,11 @@ type Props = Readonly<{screen: string; children: ReactNode}>;
 
 function CrashMessage({resetErrorBoundary}: FallbackProps): ReactElement {
   const queryClient = useQueryClient();
-  function reloadScreen(): void {
-    void queryClient.invalidateQueries();
-    resetErrorBoundary();
-  }
+  // Cached data may be what crashed the screen, so it is fetched again first.
+  const reload = useMutation({
+    mutationFn: () => queryClient.refetchQueries(),
+    onSettled: () => resetErrorBoundary(),
+  });
   return (
     <Screen title={translate('common.appName')}>
       <EmptyState
@@ -25,7 +26,8 @@ function CrashMessage({resetErrorBoundary}: FallbackProps): ReactElement {
         <ActionButton
           icon="refresh"
           label={translate('common.reload')}
-          onPress={reloadScreen}
+          loading={reload.isPending}
+          onPress={reload.mutate}
         />
       </EmptyState>
     </Screen>

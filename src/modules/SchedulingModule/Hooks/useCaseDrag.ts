@@ -17,7 +17,7 @@ import type {GridGeometry, Point} from '../Helpers/gridGeometry';
 import type {GridScroll} from './useGridScroll';
 
 /** A finger must rest first, so that swiping across a case still scrolls. A pointer drags at once. */
-const LONG_PRESS_MS = 250;
+export const LONG_PRESS_MS = 250;
 const EDGE_SCROLL_INTERVAL_MS = 16;
 
 type Options = {

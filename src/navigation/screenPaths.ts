@@ -1,0 +1,33 @@
+export const AUTH_PATHS = {
+  SignIn: 'sign-in',
+  SignUp: 'sign-up',
+  PasswordReset: 'password-reset',
+};
+
+export const APP_PATHS = {
+  Today: 'today',
+  Schedule: 'schedule',
+  CheckIn: 'check-in',
+  Patients: 'patients',
+  Staff: 'staff',
+  Templates: 'templates',
+  Analytics: 'analytics',
+  Benchmarks: 'benchmarks',
+  Settings: 'settings',
+  CaseDetail: 'case/:caseId',
+  CaseHistory: 'case/:caseId/history',
+  Setup: 'case/:caseId/set-up',
+  LiveWorkflow: 'case/:caseId/live',
+  FillRoles: 'fill-roles/:date',
+  RoomTeam: 'room-team/:date',
+  MoveList: 'move-list/:date',
+  Import: 'import/:date',
+  Patient: 'patient/:patientId',
+  Member: 'member/:memberId',
+  Cover: 'member/:memberId/cover',
+  NewTemplate: 'new-template',
+  TemplateEditor: 'template/:templateId',
+  Notices: 'notices',
+  Facility: 'facility',
+  TextSettings: 'message-templates',
+};
