@@ -28,6 +28,9 @@ export function startNodeProcess(
     env: {...process.env, ...settings},
   });
   const exit = once(child, 'close').then(([code]) => code as number | null);
+  const killChild = (): boolean => child.kill('SIGKILL');
+  process.once('exit', killChild);
+  void exit.then(() => process.off('exit', killChild));
   let output = '';
   let url: string | undefined;
 

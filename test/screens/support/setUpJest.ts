@@ -1,0 +1,5 @@
+jest.useFakeTimers();
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
