@@ -1,9 +1,12 @@
 import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
 import pg from 'pg';
 import type {Logger} from 'pino';
+import {prepareStatements} from './prepareStatements';
 import type {Tables} from './tables';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// Bounds how long a prepared statement outlives a migration that another process has run.
+const CONNECTION_LIFETIME_SECONDS = 120;
 
 export type Database = Kysely<Tables>;
 
@@ -18,13 +21,14 @@ typeParsers.setTypeParser(builtins.INT8, Number);
 export function createPool(
   connectionString: string,
   logger: Logger,
-  maxConnections: number = 10,
+  options: pg.PoolConfig,
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
-    max: maxConnections,
+
     types: typeParsers,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...options,
   });
   // Without a listener on both the pool and each client, a lost connection ends the process.
   pool.on('error', error =>
@@ -43,7 +47,14 @@ export function connectDatabase(
   logger: Logger,
 ): Database {
   return new Kysely({
-    dialect: new PostgresDialect({pool: createPool(connectionString, logger)}),
+    dialect: new PostgresDialect({
+      pool: prepareStatements(
+        createPool(connectionString, logger, {
+          max: 10,
+          maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
+        }),
+      ),
+    }),
     plugins: [new CamelCasePlugin()],
   });
 }

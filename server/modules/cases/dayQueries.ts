@@ -1,22 +1,23 @@
 import type {CaseRecord, CaseSummary, Forecast} from '@core/api/schemas/cases';
 import {forecastDay, type ForecastInput} from '@core/rules/scheduling/forecast';
 import {isOnDay} from '@core/rules/scheduling/isOnDay';
+import type {Span} from '@core/rules/spans';
 import {getDaySpan} from '@core/rules/zonedTime';
 import type {FacilityContext, MemberScope} from '@server/context';
-import {isRunningOrDuring, isVisibleTo, type CaseFilter} from './caseFilters';
+import {isLinkedTo, isRunningOrDuring, isVisibleTo} from './caseFilters';
 import {loadCaseRecords, loadForecastInputs} from './loadCaseRecords';
 
 async function loadDay<Case extends ForecastInput>(
   {facility, clock}: FacilityContext,
   date: string,
-  loadCases: (filter: CaseFilter) => Promise<Case[]>,
+  loadCases: (day: Span) => Promise<Case[]>,
 ): Promise<Case[]> {
   const day = getDaySpan(date, facility.timezone);
-  const candidates = await loadCases(isRunningOrDuring(facility.id, [day]));
+  const candidates = await loadCases(day);
   return candidates.filter(candidate => isOnDay(candidate, day, clock.now()));
 }
 
-/** Adds the forecast to some of the cases of `date`. It depends on all of that day's cases. */
+/** Adds the forecast to some of the cases of `date`. */
 export async function addForecast<Case extends CaseRecord>(
   context: FacilityContext,
   date: string,
@@ -26,11 +27,11 @@ export async function addForecast<Case extends CaseRecord>(
     return [];
   }
   const ids = new Set(cases.map(({id}) => id));
-  const dayCases = await loadDay(context, date, filter =>
-    loadForecastInputs(context, filter),
+  const linkedCases = await loadDay(context, date, day =>
+    loadForecastInputs(context, isLinkedTo(context.facility.id, day, cases)),
   );
   return forecastDay(
-    [...cases, ...dayCases.filter(({id}) => !ids.has(id))],
+    [...cases, ...linkedCases.filter(({id}) => !ids.has(id))],
     context.facility,
     context.clock.now(),
   ).filter((forecast): forecast is Case & Forecast => ids.has(forecast.id));
@@ -40,8 +41,8 @@ export async function loadDayForecast(
   context: FacilityContext,
   date: string,
 ): Promise<(ForecastInput & Forecast)[]> {
-  const cases = await loadDay(context, date, filter =>
-    loadForecastInputs(context, filter),
+  const cases = await loadDay(context, date, day =>
+    loadForecastInputs(context, isRunningOrDuring(context.facility.id, [day])),
   );
   return forecastDay(cases, context.facility, context.clock.now());
 }
@@ -50,8 +51,8 @@ export async function listDayCases(
   context: FacilityContext,
   date: string,
 ): Promise<CaseSummary[]> {
-  const cases = await loadDay(context, date, filter =>
-    loadCaseRecords(context, filter),
+  const cases = await loadDay(context, date, day =>
+    loadCaseRecords(context, isRunningOrDuring(context.facility.id, [day])),
   );
   return forecastDay(cases, context.facility, context.clock.now());
 }
@@ -63,8 +64,12 @@ export async function listVisibleDayCases(
   if (scope.member.role === 'admin') {
     return listDayCases(scope, date);
   }
-  const ownCases = await loadDay(scope, date, filter =>
-    loadCaseRecords(scope, filter, isVisibleTo(scope.member)),
+  const ownCases = await loadDay(scope, date, day =>
+    loadCaseRecords(
+      scope,
+      isRunningOrDuring(scope.facility.id, [day]),
+      isVisibleTo(scope.member),
+    ),
   );
   return addForecast(scope, date, ownCases);
 }

@@ -27,7 +27,7 @@ const hasFailedText =
 // Scalar subqueries instead of joins: PostgreSQL plans them several times faster, and always as key lookups.
 const names = [
   sql<string>`(select full_name from patients where (facility_id, id) = (cases.facility_id, patient_id))`.as(
-    'patientName',
+    'patientInitials',
   ),
   sql<string>`(select display_name from members where (facility_id, id) = (cases.facility_id, surgeon_id))`.as(
     'surgeonName',
@@ -60,10 +60,11 @@ export async function loadCaseRecords(
     ])
     .where(eb => eb.and([eb('cases.facilityId', '=', facility.id), ...filters]))
     .execute();
-  return rows.map(({patientName, ...record}) => ({
-    ...record,
-    patientInitials: formatInitials(patientName),
-  }));
+  // The query returns the full name here. It is shortened in place because copying these wide rows is slow.
+  for (const row of rows) {
+    row.patientInitials = formatInitials(row.patientInitials);
+  }
+  return rows;
 }
 
 /** Loads only what the forecast needs, for cases that the caller will not return. */

@@ -55,20 +55,21 @@ async function loadSteps(
       where facility_id = ${facility.id} and in_room_at >= ${toInstant(start)} and in_room_at < ${toInstant(end)} and state = 'completed' and ${filter}
       group by template_id, template_version, step_order
     ), versioned as (
-      select procedure_key, samples.template_id, version, name, step_order, seconds, steps -> (step_order - 1) as step, steps -> (step_order - 1) ->> 'id' as step_id
+      select samples.template_id, seconds, first_value(version) over same_step as version, first_value(step_order) over same_step as step_order
       from samples
       join template_versions on (facility_id, template_versions.template_id, version) = (${facility.id}, samples.template_id, template_version)
-    ), numbered as (
-      select *, dense_rank() over (order by procedure_key, template_id, step_id) as step_number from versioned
-    ), medians as (
-      select step_number, max(version) as version, count(*) as count, ${selectPercentile(0.5, 'sample')} / 60 as median_min
-      from numbered, unnest(seconds) as sample
-      group by step_number
+      window same_step as (partition by samples.template_id, procedure_key, steps -> (step_order - 1) ->> 'id' order by version desc)
+    ), merged as materialized (
+      select ${facility.id}::uuid as facility_id, template_id, version, step_order, array_agg(sample) as seconds
+      from versioned, unnest(seconds) as sample
+      group by template_id, version, step_order
     )
-    select procedure_key, template_id, name as template_name, display_name as surgeon_name, step_id,
-      step ->> 'title' as title, (step ->> 'expectedMin')::int as expected_min, count, median_min
-    from medians
-    join numbered using (step_number, version)
+    select procedure_key, template_id, name as template_name, display_name as surgeon_name,
+      step ->> 'id' as step_id, step ->> 'title' as title, (step ->> 'expectedMin')::int as expected_min,
+      cardinality(seconds) as count, (select ${selectPercentile(0.5, 'sample')} / 60 from unnest(seconds) as sample) as median_min
+    from merged
+    join template_versions using (facility_id, template_id, version)
+    cross join jsonb_array_element(steps, step_order - 1) as step
     join templates on (templates.facility_id, templates.id) = (${facility.id}, template_id)
     join members on (members.facility_id, members.id) = (${facility.id}, surgeon_id)
     order by display_name, template_id, step_order`.execute(database);

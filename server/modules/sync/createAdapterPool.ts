@@ -9,7 +9,7 @@ const MAX_CONNECTIONS = 3;
  * connection drops. That would exhaust the pool and block `end()`.
  */
 export function createAdapterPool({config, logger}: ServerContext): pg.Pool {
-  const pool = createPool(config.DATABASE_URL, logger, MAX_CONNECTIONS);
+  const pool = createPool(config.DATABASE_URL, logger, {max: MAX_CONNECTIONS});
   const acquiredClients = new Set<pg.PoolClient>();
   pool.on('acquire', client => acquiredClients.add(client));
   pool.on('release', (_error, client) => acquiredClients.delete(client));
