@@ -8,6 +8,7 @@ buildSync({
   entryPoints: {
     main: 'server/main.ts',
     highsWorker: 'server/modules/staffing/solver/highsWorker.mjs',
+    workbookWorker: 'server/modules/staffing/import/workbookWorker.mjs',
   },
   outdir: outputDirectory,
   outExtension: {'.js': '.mjs'},

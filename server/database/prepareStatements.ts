@@ -2,8 +2,14 @@ import type {PostgresPool, PostgresPoolClient} from 'kysely';
 import {hash} from 'node:crypto';
 import type pg from 'pg';
 
-// Batch inserts have a different text for each row count, and would fill the statement cache.
-const MAX_PREPARED_PARAMETER_COUNT = 50;
+const MAX_PREPARED_VALUE_COUNT = 50;
+
+/** Bulk statements stay unnamed: their text varies with the row count, and their best plan with the values. */
+function getStatementName(text: string, values: unknown[]): string | undefined {
+  return values.length > 0 && values.flat().length <= MAX_PREPARED_VALUE_COUNT
+    ? hash('sha256', text, 'base64')
+    : undefined;
+}
 
 /**
  * Wraps `pool` so that each connection prepares a statement once and reuses its plan.
@@ -17,10 +23,7 @@ export function prepareStatements(pool: pg.Pool): PostgresPool {
         client.query({
           text,
           values,
-          name:
-            values.length > 0 && values.length <= MAX_PREPARED_PARAMETER_COUNT
-              ? hash('sha256', text, 'base64')
-              : undefined,
+          name: getStatementName(text, values),
         });
       return {
         // Kysely's type also has an overload for cursors, which this server does not use.

@@ -14,7 +14,7 @@ const buildFile = (...rows) =>
 const CLEAN_FILE = buildFile(`${NAMES},2027-01-13,13:30,90`);
 
 /** A workbook whose start is stored a hair before 13:30, as spreadsheets do. */
-function buildWorkbook() {
+function buildWorkbook(extraRowXml = '') {
   const toTextCells = line =>
     line.split(',').map(text => `t="inlineStr"><is><t>${text}</t></is>`);
   const rows = [
@@ -38,7 +38,7 @@ function buildWorkbook() {
       '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>',
     ),
     'xl/worksheets/sheet1.xml': strToU8(
-      `<worksheet><sheetData>${sheetXml}</sheetData></worksheet>`,
+      `<worksheet><sheetData>${sheetXml}${extraRowXml}</sheetData></worksheet>`,
     ),
   });
 }
@@ -182,5 +182,17 @@ test('corrected columns and matched names are remembered', async () => {
   expect(await previewFile(content)).toMatchObject({
     unchangedCount: 1,
     changes: [],
+  });
+});
+
+test('a workbook with a stray value in its last cell is refused without exhausting memory', async () => {
+  const {previewFile} = await createFacility();
+  await expect(
+    previewFile(
+      buildWorkbook('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),
+    ),
+  ).rejects.toMatchObject({
+    status: 422,
+    message: expect.stringContaining('too many cells'),
   });
 });

@@ -1,14 +1,11 @@
 import type {ImportOptions, ImportPreview} from '@core/api/schemas/imports';
 import {groupBy, sortBy} from '@core/collections';
 import {isInactive, isUpcoming} from '@core/rules/caseStates';
+import {BadRowError, mapGoodRows} from '@core/rules/import/badRows';
 import {normalizeHeading} from '@core/rules/import/matchColumns';
 import {isSamePatientName} from '@core/rules/import/matchNames';
-import {
-  BadRowError,
-  mapGoodRows,
-  type CaseList,
-  type ImportRow,
-} from '@core/rules/import/readCaseList';
+import type {CaseList} from '@core/rules/import/readCaseList';
+import type {ImportRow} from '@core/rules/import/readRow';
 import {toWallTime} from '@core/rules/zonedTime';
 import {getNowInstant, type MemberScope} from '@server/context';
 import {insertInBatches, isAnyId} from '@server/database/expressions';

@@ -4,13 +4,15 @@ import {ROW_LIMIT_MESSAGE, type Table} from '@core/rules/import/readCaseList';
 import {DAY_MS, MINUTE_MS} from '@core/rules/spans';
 import {toWallTime} from '@core/rules/zonedTime';
 import {unzipSync, zipSync} from 'fflate';
+import {once} from 'node:events';
 import {buffer} from 'node:stream/consumers';
+import {Worker} from 'node:worker_threads';
 import Papa from 'papaparse';
-import readXlsxFile from 'read-excel-file/node';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_UNPACKED_BYTES = 24 * 1024 * 1024;
+const WORKER_HEAP_LIMIT_MB = 96;
 /** Far more than the row limit, because empty rows do not count towards it. */
 const MAX_LINE_COUNT = 10 * LIMITS.importRows;
 const MAX_COLUMN_COUNT = 200;
@@ -75,7 +77,22 @@ async function readWorkbook(bytes: Buffer): Promise<Table[]> {
       return isXml;
     },
   });
-  const sheets = await readXlsxFile(Buffer.from(zipSync(entries, {level: 0})));
+  // The parser fills every cell up to the farthest one used, so it runs under its own memory limit.
+  const worker = new Worker(new URL('./workbookWorker.mjs', import.meta.url), {
+    workerData: zipSync(entries, {level: 0}),
+    resourceLimits: {maxOldGenerationSizeMb: WORKER_HEAP_LIMIT_MB},
+    execArgv: [],
+  });
+  const [sheets] = (await once(worker, 'message').catch(
+    (error: NodeJS.ErrnoException) => {
+      throw error.code === 'ERR_WORKER_OUT_OF_MEMORY'
+        ? createFieldError(
+            'file',
+            'This workbook uses too many cells. Copy the case list into a new workbook, and try again.',
+          )
+        : error;
+    },
+  )) as [{data: unknown[][]}[]];
   return sheets.map(({data}) => toTable(data));
 }
 
