@@ -48,6 +48,11 @@ async function createDemo(serverContext: ServerContext): Promise<Profile> {
   await (await import('./setUpDemoFacility')).setUpDemoFacility(client, now);
   await seedPastCases(client, await createBooker(context, client), now);
   await seedPeerFacilities(context, timezone);
+  // Notices about weeks of finished cases would bury today's.
+  await context.database
+    .deleteFrom('notices')
+    .where('facilityId', '=', session.facility.id)
+    .execute();
   return session;
 }
 

@@ -61,12 +61,12 @@ export default function LiveWorkflow({detail}: Props): ReactElement {
           </View>
         </SectionCard>
       )}
-      {detail.inRoomAt ? (
+      {isRunning(detail) && (
         <SectionCard>
-          {isRunning(detail) && <TimeLeftRow detail={detail} />}
-          {detail.steps.length > 0 && <StepTimeline detail={detail} />}
+          <TimeLeftRow detail={detail} />
         </SectionCard>
-      ) : null}
+      )}
+      {detail.steps.length > 0 && <StepTimeline detail={detail} />}
     </ScrollPage>
   );
 }

@@ -1,4 +1,4 @@
-import ExpandToggle from '@components/ExpandToggle';
+import SectionCard from '@components/SectionCard';
 import type {CaseDetail} from '@core/api/schemas/cases';
 import {getStepSeconds} from '@core/rules/analytics';
 import formatMinutes from '@helpers/formatMinutes';
@@ -8,8 +8,8 @@ import {ROLE_LABELS} from '@modules/AccessModule/Helpers/roleLabels';
 import useFacilityTime from '@modules/AccessModule/Hooks/useFacilityTime';
 import {CASE_STATUSES} from '@modules/SchedulingModule/Helpers/caseStatuses';
 import {useAppTheme} from '@styles/theme';
-import {useState, type ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import Timeline from 'react-native-timeline-flatlist';
 
 type Props = Readonly<{detail: CaseDetail}>;
@@ -18,7 +18,7 @@ export default function StepTimeline({detail}: Props): ReactElement {
   const {colors, tones, fonts} = useAppTheme();
   const {formatTime} = useFacilityTime();
   const {fontScale} = useWindowDimensions();
-  const [isExpanded, setIsExpanded] = useState(false);
+
   const stepSeconds = getStepSeconds(detail.stepEvents);
   const entries = detail.steps.map((step, index) => {
     const event = detail.stepEvents[index];
@@ -36,31 +36,24 @@ export default function StepTimeline({detail}: Props): ReactElement {
     };
   });
   return (
-    <View>
-      <ExpandToggle
-        label={translate('workflow.allSteps')}
-        isExpanded={isExpanded}
-        onChange={setIsExpanded}
+    <SectionCard title={translate('workflow.allSteps')}>
+      <Timeline
+        data={entries}
+        isUsingFlatlist={false}
+        circleSize={14}
+        lineColor={colors.outlineVariant}
+        style={styles.timeline}
+        timeContainerStyle={{minWidth: 40 * fontScale}}
+        timeStyle={{...fonts.bodySmall, color: colors.onSurfaceVariant}}
+        titleStyle={{...fonts.titleSmall, color: colors.onSurface}}
+        descriptionStyle={[
+          styles.description,
+          fonts.bodySmall,
+          {color: colors.onSurfaceVariant},
+        ]}
+        eventDetailStyle={styles.detail}
       />
-      {isExpanded && (
-        <Timeline
-          data={entries}
-          isUsingFlatlist={false}
-          circleSize={14}
-          lineColor={colors.outlineVariant}
-          style={styles.timeline}
-          timeContainerStyle={{minWidth: 40 * fontScale}}
-          timeStyle={{...fonts.bodySmall, color: colors.onSurfaceVariant}}
-          titleStyle={{...fonts.titleSmall, color: colors.onSurface}}
-          descriptionStyle={[
-            styles.description,
-            fonts.bodySmall,
-            {color: colors.onSurfaceVariant},
-          ]}
-          eventDetailStyle={styles.detail}
-        />
-      )}
-    </View>
+    </SectionCard>
   );
 }
 

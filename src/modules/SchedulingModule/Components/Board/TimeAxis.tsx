@@ -1,5 +1,5 @@
 import AppText from '@components/AppText';
-import {HOUR_MS} from '@core/rules/spans';
+import {HOUR_MS, MINUTE_MS} from '@core/rules/spans';
 import useFacilityTime from '@modules/AccessModule/Hooks/useFacilityTime';
 import {useAppTheme} from '@styles/theme';
 import {memo, type ReactElement} from 'react';
@@ -8,9 +8,12 @@ import {getOffsetY, type GridGeometry} from '../../Helpers/gridGeometry';
 
 export const TIME_AXIS_WIDTH = 52;
 
-type Props = Readonly<{geometry: GridGeometry}>;
+/** The now line's label would overlap an hour's label that is closer than this. */
+const MIN_LABEL_DISTANCE_MS = 15 * MINUTE_MS;
 
-function TimeAxis({geometry}: Props): ReactElement {
+type Props = Readonly<{geometry: GridGeometry; now: number}>;
+
+function TimeAxis({geometry, now}: Props): ReactElement {
   const {colors} = useAppTheme();
   const {formatTime} = useFacilityTime();
   const {start, end} = geometry.day;
@@ -30,7 +33,7 @@ function TimeAxis({geometry}: Props): ReactElement {
             tone="muted"
             allowFontScaling={false}
             style={styles.label}>
-            {formatTime(hour)}
+            {Math.abs(hour - now) >= MIN_LABEL_DISTANCE_MS && formatTime(hour)}
           </AppText>
           <View
             style={[styles.line, {backgroundColor: colors.outlineVariant}]}

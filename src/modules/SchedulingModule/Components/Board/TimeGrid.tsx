@@ -134,7 +134,7 @@ export default function TimeGrid({
             height:
               getOffsetY(geometry, day.span.end) + FLOATING_BUTTON_CLEARANCE,
           }}>
-          <TimeAxis geometry={geometry} />
+          <TimeAxis geometry={geometry} now={day.now} />
           <Animated.ScrollView
             ref={scroll.horizontalRef}
             horizontal

@@ -7,6 +7,7 @@ import {pick} from '@core/collections';
 import {isInactive} from '@core/rules/caseStates';
 import {createBlankCase} from '@core/rules/scheduling/draftCase';
 import useSchemaForm from '@hooks/useSchemaForm';
+import useServices from '@hooks/useServices';
 import useSnackbar from '@hooks/useSnackbar';
 import useStableCallback from '@hooks/useStableCallback';
 import translate from '@locales/translate';
@@ -22,6 +23,7 @@ import {
 } from '../../Helpers/bookingForm';
 import describeConflict from '../../Helpers/describeConflict';
 import formatPatientLabel from '../../Helpers/formatPatientLabel';
+import getDefaultStartTime from '../../Helpers/getDefaultStartTime';
 import useBookingDraft, {type BookingDraft} from '../../Hooks/useBookingDraft';
 import usePlanNames from '../../Hooks/usePlanNames';
 import useSavePlan from '../../Hooks/useSavePlan';
@@ -43,11 +45,10 @@ type Props = Readonly<{
   onClose(): void;
 }>;
 
-const DEFAULT_START_TIME = '08:00';
-
 function getDefaultValues(
   target: BookingTarget,
   timeZone: string,
+  now: number,
 ): BookingValues {
   if (target.saved) {
     return {
@@ -58,7 +59,11 @@ function getDefaultValues(
       ),
     };
   }
-  const {date, time = DEFAULT_START_TIME, roomId = ''} = target;
+  const {
+    date,
+    time = getDefaultStartTime(date, timeZone, now),
+    roomId = '',
+  } = target;
   return {
     patientId: '',
     patientLabel: '',
@@ -99,6 +104,7 @@ export default function BookingSheet({
 }: Props): ReactElement {
   const {facility} = useProfile();
   const {formatDateTime} = useFacilityTime();
+  const {clock} = useServices();
   const {showMessage} = useSnackbar();
   // The copy that the form was filled from. Its revision is what the server checks.
   const [saved, setSaved] = useState(target.saved);
@@ -114,7 +120,7 @@ export default function BookingSheet({
   });
   const form = useSchemaForm(
     createBookingSchema(facility.timezone),
-    getDefaultValues(target, facility.timezone),
+    getDefaultValues(target, facility.timezone, clock.now()),
     values => {
       const draft =
         booking?.draft ??
@@ -144,7 +150,7 @@ export default function BookingSheet({
 
   function loadLatestCopy(): void {
     setSaved(target.saved);
-    form.reset(getDefaultValues(target, facility.timezone));
+    form.reset(getDefaultValues(target, facility.timezone, clock.now()));
   }
 
   const names = usePlanNames(booking?.day.cases ?? []);
