@@ -14,8 +14,12 @@ import {createTestDatabase, TEST_SECRET} from './databases';
 import {toUtc} from './time';
 
 /** Starts a server on its own database for one test file. Its clock shows 06:00 at the start of each test. */
-export async function startTestServer({settings = {}, hasSender = true} = {}) {
-  const databaseUrl = await createTestDatabase(inject('templateUrl'));
+export async function startTestServer({
+  settings = {},
+  hasSender = true,
+  createDatabase = () => createTestDatabase(inject('templateUrl')),
+} = {}) {
+  const databaseUrl = await createDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'suiteday-media-'));
   const inbox = await startMailInbox();
   const clock = createManualClock(toUtc('06:00'));
