@@ -22,7 +22,7 @@ import {queueScheduleTexts} from './modules/texts/queueScheduleTexts';
 const DELIVERY_POLL_INTERVAL_MS = SECOND_MS;
 const SWEEP_INTERVAL_MS = 10 * SECOND_MS;
 
-export type ServerOptions = {
+type ServerOptions = {
   config: ServerConfig;
   clock: Clock;
   messageSender?: MessageSender;

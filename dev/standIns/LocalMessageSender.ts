@@ -17,9 +17,9 @@ export const SENDER_MODES = [
   'unknown',
   'stall',
 ] as const;
-export type SenderMode = (typeof SENDER_MODES)[number];
+type SenderMode = (typeof SENDER_MODES)[number];
 
-export type ConversationEntry = {
+type ConversationEntry = {
   phone: string;
   body: string;
   direction: 'outbound' | 'inbound';

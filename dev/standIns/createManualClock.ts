@@ -1,6 +1,6 @@
 import type {Clock} from '@core/Clock';
 
-export type ManualClock = Clock & {
+type ManualClock = Clock & {
   set(instant: string | number): void;
   advance(durationMs: number): void;
 };

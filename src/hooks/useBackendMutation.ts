@@ -8,7 +8,7 @@ import {
 import {invalidateTopics} from '@utils/queryCache';
 import useSession from './useSession';
 
-export type BackendMutation<Name extends RouteName> = UseMutationResult<
+type BackendMutation<Name extends RouteName> = UseMutationResult<
   RouteResponse<Name>,
   Error,
   RouteInput<Name>

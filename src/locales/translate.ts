@@ -39,7 +39,7 @@ const catalog = {
 type Catalog = typeof catalog;
 type Entry = string | {one: string; other: string};
 
-export type TranslationKey = {
+type TranslationKey = {
   [
     Namespace in keyof Catalog
   ]: `${Namespace}.${keyof Catalog[Namespace] & string}`;

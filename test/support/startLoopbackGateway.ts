@@ -6,9 +6,9 @@ import {json} from 'node:stream/consumers';
 
 const GATEWAY_SECRET = 'gateway-secret';
 
-export type GatewayText = {id: string; to: string; body: string};
+type GatewayText = {id: string; to: string; body: string};
 
-export type LoopbackGateway = {
+type LoopbackGateway = {
   texts: GatewayText[];
   /** The settings that connect a server to this gateway. */
   settings: NodeJS.ProcessEnv;

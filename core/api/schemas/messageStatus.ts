@@ -17,7 +17,7 @@ const FAILURE_REASONS = [
   'undeliverable',
   'outcome_unknown',
 ] as const;
-export type FailureReason = (typeof FAILURE_REASONS)[number];
+type FailureReason = (typeof FAILURE_REASONS)[number];
 
 const BLOCK_REASONS = [
   'no_consent',

@@ -11,7 +11,7 @@ const wordingSchema = z.object({
   text: z.string(),
 });
 
-export const wordingTextInput = createTextInput(480, 'Enter the text');
+const wordingTextInput = createTextInput(480, 'Enter the text');
 
 /** A null `text` restores the default. */
 export const wordingInput = wordingSchema

@@ -23,7 +23,7 @@ const TIME_SUFFIX_PATTERN =
 /** Day 0 of a spreadsheet's serial dates. */
 const SERIAL_DATE_ORIGIN = '1899-12-30';
 
-export type DateTimeParts = {
+type DateTimeParts = {
   dateText: string;
   time: string | null;
   utcOffset: string | undefined;

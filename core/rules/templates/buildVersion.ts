@@ -3,7 +3,7 @@ import type {Media} from '../../api/schemas/media';
 import type {Template, TemplateContent} from '../../api/schemas/templates';
 import {findMediaLimitMessage} from './mediaLimits';
 
-export type TemplateVersion = Pick<
+type TemplateVersion = Pick<
   Template,
   | 'name'
   | 'procedureType'

@@ -1,6 +1,6 @@
 import {normalizeText} from '../searchText';
 
-export type ReplyKind =
+type ReplyKind =
   'stop' | 'wrong_number' | 'start' | 'help' | 'reaction' | 'other';
 
 /** A phone sends a reaction as a few words and our whole text in quotes, "Reply STOP" included. */

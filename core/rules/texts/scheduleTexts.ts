@@ -23,12 +23,12 @@ type UpcomingCase = Pick<
 > & {startMovedAt: string | null};
 
 /** A schedule text that was queued for one contact about one case. */
-export type PastScheduleText = {
+type PastScheduleText = {
   arrivalAt: string | null;
   delayMin: number | null;
   createdAt: string;
 };
-export type DueScheduleText = {
+type DueScheduleText = {
   kind: ScheduleTextKind;
   arrivalAt?: number;
   delayMin?: number;

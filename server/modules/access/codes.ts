@@ -6,7 +6,7 @@ import {randomInt} from 'node:crypto';
 
 // Omits the look-alike characters 0, O, 1, I and L.
 const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-export const INVITE_LIFETIME_DAYS = 7;
+const INVITE_LIFETIME_DAYS = 7;
 
 type ExpiringCode = {code: string; codeHash: string; expiresAt: string};
 

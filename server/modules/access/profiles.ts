@@ -8,7 +8,7 @@ import type {ExpressionOrFactory, SqlBool} from 'kysely';
 import {jsonBuildObject} from 'kysely/helpers/postgres';
 
 /** Removes the invite code unless `member` is an admin. */
-export function redactFacility(facility: Facility, member: Member): Facility {
+function redactFacility(facility: Facility, member: Member): Facility {
   return member.role === 'admin'
     ? facility
     : {...facility, inviteCode: undefined, inviteCodeExpiresAt: undefined};

@@ -30,7 +30,7 @@ import type {
   Workload,
 } from './solver/types';
 
-export type Vacancy = {record: CaseRecord; slot: TeamSlot};
+type Vacancy = {record: CaseRecord; slot: TeamSlot};
 type VacancyTask = Task & Vacancy & {candidates: Candidate[]};
 type Filling = Omit<StaffingProposal, 'cases'>;
 

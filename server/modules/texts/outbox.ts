@@ -16,7 +16,7 @@ type MessageRow = Selectable<Tables['messages']>;
 type MessageFilter = Partial<Pick<MessageRow, 'kind' | 'status' | 'isHeld'>> &
   ({caseId: string} | {contactId: string});
 
-export type TextRequest = {
+type TextRequest = {
   kind: CaseTextKind | 'welcome';
   facilityId: string;
   patientId: string;

@@ -1,4 +1,5 @@
 // An operator's MESSAGE_SENDER_MODULE, for the loopback gateway of the tests.
+import {Buffer} from 'node:buffer';
 import {createHmac, timingSafeEqual} from 'node:crypto';
 
 const {GATEWAY_URL, GATEWAY_SECRET} = process.env;

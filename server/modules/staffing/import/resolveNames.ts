@@ -27,7 +27,7 @@ type NamedRecord = {
 };
 type Directory = Record<NameKind, NamedRecord[]>;
 
-export type NameResolver = {
+type NameResolver = {
   unknownNames: NameMatch[];
   /** Throws a `BadRowError` for a retired room, a deactivated surgeon or an archived procedure. */
   resolveRow(row: ImportRow): Record<NameKind, NamedRecord>;

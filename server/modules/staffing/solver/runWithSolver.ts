@@ -9,7 +9,7 @@ const MIN_SOLVE_TIME_MS = 200;
 /** Each worker holds its own WebAssembly heap. */
 const MAX_CONCURRENT_WORKERS = 3;
 
-export type Constraint = {variableIndex: number; coefficient: number}[];
+type Constraint = {variableIndex: number; coefficient: number}[];
 
 /** Choose binary variables to maximize their total weight, with each constraint's sum at most `capacity`. */
 export type PackingModel = {

@@ -9,7 +9,7 @@ import {recordOptOut} from '../optOuts';
 import type {ClaimedMessage} from './claimNextMessage';
 import {applyStoredReceipt, redactGatewayError} from './receipts';
 
-export const SEND_TIMEOUT_MS = 30 * SECOND_MS;
+const SEND_TIMEOUT_MS = 30 * SECOND_MS;
 const AUTO_RETRY_DELAYS_MS = [5, 20, 60].map(seconds => seconds * SECOND_MS);
 
 type Outcome = Updateable<Tables['messages']>;

@@ -11,7 +11,7 @@ export type TimeFormatter = {
   formatSpan(span: Span): string;
 };
 
-export function createTimeFormatter(timeZone: string): TimeFormatter {
+function createTimeFormatter(timeZone: string): TimeFormatter {
   const getDate = (instant: string | number): string =>
     toWallTime(instant, timeZone).date;
   const formatTime = (instant: string | number): string =>

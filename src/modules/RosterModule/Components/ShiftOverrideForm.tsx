@@ -1,8 +1,7 @@
 import FormSheet from '@components/FormSheet';
 import DateField from '@components/inputs/DateField';
-import FieldRow from '@components/inputs/FieldRow';
 import SwitchField from '@components/inputs/SwitchField';
-import TimeField from '@components/inputs/TimeField';
+import TimeRangeFields from '@components/inputs/TimeRangeFields';
 import {shiftInput, type Shift} from '@core/api/schemas/availability';
 import {dateInput} from '@core/api/schemas/primitives';
 import useSchemaForm from '@hooks/useSchemaForm';
@@ -52,18 +51,7 @@ export default function ShiftOverrideForm({
         label={translate('roster.working')}
       />
       {hasShift && (
-        <FieldRow>
-          <TimeField
-            control={control}
-            name="start"
-            label={translate('common.from')}
-          />
-          <TimeField
-            control={control}
-            name="end"
-            label={translate('common.until')}
-          />
-        </FieldRow>
+        <TimeRangeFields control={control} startName="start" endName="end" />
       )}
     </FormSheet>
   );

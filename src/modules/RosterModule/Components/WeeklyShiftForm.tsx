@@ -1,7 +1,6 @@
 import FormSheet from '@components/FormSheet';
 import FieldMessage from '@components/inputs/FieldMessage';
-import FieldRow from '@components/inputs/FieldRow';
-import TimeField from '@components/inputs/TimeField';
+import TimeRangeFields from '@components/inputs/TimeRangeFields';
 import Row from '@components/Row';
 import ToggleChip from '@components/ToggleChip';
 import {shiftInput} from '@core/api/schemas/availability';
@@ -65,18 +64,7 @@ export default function WeeklyShiftForm({
         ))}
       </Row>
       <FieldMessage error={fieldState.error?.message} />
-      <FieldRow>
-        <TimeField
-          control={form.control}
-          name="start"
-          label={translate('common.from')}
-        />
-        <TimeField
-          control={form.control}
-          name="end"
-          label={translate('common.until')}
-        />
-      </FieldRow>
+      <TimeRangeFields control={form.control} startName="start" endName="end" />
       <FieldMessage hint={translate('roster.overnightHint')} />
     </FormSheet>
   );

@@ -9,7 +9,7 @@ const BLOCK_GAP = 3;
 
 export type GridGeometry = {day: Span; columnWidth: number};
 export type Point = {x: number; y: number};
-export type Frame = {left: number; top: number; width: number; height: number};
+type Frame = {left: number; top: number; width: number; height: number};
 export type Lane = {laneIndex: number; laneCount: number};
 
 export function getOffsetY({day}: GridGeometry, epochMs: number): number {

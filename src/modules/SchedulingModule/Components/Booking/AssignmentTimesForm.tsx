@@ -1,6 +1,5 @@
 import FormSheet from '@components/FormSheet';
-import FieldRow from '@components/inputs/FieldRow';
-import TimeField from '@components/inputs/TimeField';
+import TimeRangeFields from '@components/inputs/TimeRangeFields';
 import {createFieldError} from '@core/api/ApiError';
 import {shiftInput} from '@core/api/schemas/availability';
 import type {CaseRecord} from '@core/api/schemas/cases';
@@ -60,18 +59,7 @@ export default function AssignmentTimesForm({
       form={form}
       submitLabel={translate('common.done')}
       onClose={onClose}>
-      <FieldRow>
-        <TimeField
-          control={form.control}
-          name="start"
-          label={translate('common.from')}
-        />
-        <TimeField
-          control={form.control}
-          name="end"
-          label={translate('common.until')}
-        />
-      </FieldRow>
+      <TimeRangeFields control={form.control} startName="start" endName="end" />
     </FormSheet>
   );
 }
