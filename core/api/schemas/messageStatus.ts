@@ -17,7 +17,6 @@ const FAILURE_REASONS = [
   'undeliverable',
   'outcome_unknown',
 ] as const;
-type FailureReason = (typeof FAILURE_REASONS)[number];
 
 const BLOCK_REASONS = [
   'no_consent',

@@ -70,6 +70,12 @@ async function createSimulation(facility) {
       const problems = {
         forbidden: !model.consent || model.optedOut || model.paused,
         repeated: model.uncertainIds.has(row.id),
+        aheadOfDueText: rows.some(
+          ({status, sequence, dueAt}) =>
+            status === 'queued' &&
+            sequence < row.sequence &&
+            Date.parse(dueAt) <= server.clock.now(),
+        ),
         outOfOrder: rows.some(
           ({id, sequence}) =>
             sequence > row.sequence && model.uncertainIds.has(id),
