@@ -24,7 +24,7 @@ export default function Row({
       {...viewProps}
       style={[
         styles.row,
-        {columnGap: spacing[gap], rowGap: spacing[gap], alignItems: align},
+        {gap: spacing[gap], alignItems: align},
         wrap && styles.wrap,
         spread && styles.spread,
         style,

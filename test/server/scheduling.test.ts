@@ -135,3 +135,14 @@ test('the surgeon’s median is offered from the third completed case', async ()
   }
   expect(medians).toEqual([null, null, 52]);
 });
+
+test('one case’s forecast follows a delay through another surgeon’s rooms', async () => {
+  const {admin, otherRoom, bookCase, bookOtherRoom, getCase} =
+    await createTestFacility(server);
+  const late = await bookCase('08:00');
+  await bookCase('10:15', {roomId: otherRoom.id});
+  const last = await bookOtherRoom('12:45');
+  await server.advanceTo('09:00');
+  await admin.recordMilestone(late.id, 'in_room');
+  expect((await getCase(last.id)).expectedStart).toBe(toUtc('13:45'));
+});

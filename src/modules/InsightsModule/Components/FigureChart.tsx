@@ -70,13 +70,17 @@ export default function FigureChart({unit, total, bars}: Props): ReactElement {
         </View>
       )}
       {shownBars.map(({label, text, isFlagged}, index) => (
-        <Row key={index} accessible spread wrap style={styles.figure}>
+        <Row key={index} accessible align="flex-start">
           <AppText
+            style={styles.label}
             variant="labelMedium"
             tone={
               isFlagged ? 'warning' : undefined
             }>{`${index + 1}. ${label}`}</AppText>
-          <AppText variant="bodySmall" tone={isFlagged ? 'warning' : 'muted'}>
+          <AppText
+            style={styles.figure}
+            variant="bodySmall"
+            tone={isFlagged ? 'warning' : 'muted'}>
             {text}
           </AppText>
         </Row>
@@ -94,5 +98,6 @@ export default function FigureChart({unit, total, bars}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   chart: {height: CHART_HEIGHT, overflow: 'hidden'},
-  figure: {rowGap: 0},
+  label: {flex: 1},
+  figure: {maxWidth: '62%', textAlign: 'right'},
 });

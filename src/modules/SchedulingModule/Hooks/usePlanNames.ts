@@ -24,6 +24,8 @@ export default function usePlanNames(cases: readonly CaseRecord[]): PlanNames {
       getCase: (caseId = '') => casesById.get(caseId),
       getMemberName: (memberId = '') =>
         membersById.get(memberId)?.displayName ??
+        // An import's preview can name a surgeon who is not on the roster yet.
+        cases.find(({surgeonId}) => surgeonId === memberId)?.surgeonName ??
         translate('booking.someMember'),
     };
   }, [time, cases, members]);
