@@ -60,17 +60,15 @@ function renderPage(state) {
 
   document.getElementById('password').textContent = password;
   document.getElementById('mode').value = mode;
-  document
-    .getElementById('numbers')
-    .replaceChildren(
-      ...phones.map(phone =>
-        createElement('button', {
-          textContent: phone,
-          ariaCurrent: String(phone === selectedPhone),
-          onclick: () => selectPhone(phone),
-        }),
-      ),
-    );
+  document.getElementById('numbers').replaceChildren(
+    ...phones.map(phone =>
+      createElement('button', {
+        textContent: phone,
+        ariaCurrent: String(phone === selectedPhone),
+        onclick: () => selectPhone(phone),
+      }),
+    ),
+  );
   document
     .getElementById('conversation')
     .replaceChildren(
