@@ -3,7 +3,7 @@ const pathAliases = require('./pathAliases');
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', {alias: pathAliases}],
+    ['module-resolver', {alias: pathAliases, extensions: ['.ts', '.tsx']}],
     // zod ships `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
