@@ -39,7 +39,7 @@ const SERVER_FEATURES = [
   'staffing',
 ];
 
-function forbid(name, from, to) {
+function forbidImports(name, from, to) {
   return {name, severity: 'error', from, to};
 }
 
@@ -47,7 +47,7 @@ function forbidUpwardImports(layers) {
   return layers
     .slice(0, -1)
     .map((layer, index) =>
-      forbid(
+      forbidImports(
         'imports-run-one-way',
         {path: layer},
         {path: layers.slice(index + 1)},
@@ -57,13 +57,13 @@ function forbidUpwardImports(layers) {
 
 module.exports = {
   forbidden: [
-    forbid('no-cycles', {}, {circular: true}),
-    forbid(
+    forbidImports('no-cycles', {}, {circular: true}),
+    forbidImports(
       'product-needs-no-tooling',
       {},
       {path: '^(dev|test|bench|scripts)/'},
     ),
-    forbid(
+    forbidImports(
       'core-is-pure',
       {path: '^core/'},
       {
@@ -71,9 +71,13 @@ module.exports = {
           '^(core/|node_modules/(zod|date-fns|date-fns-tz|(@types/)?google-libphonenumber)/)',
       },
     ),
-    forbid('app-imports-no-server', {pathNot: '^server/'}, {path: '^server/'}),
-    forbid('server-imports-no-app', {path: '^server/'}, {path: '^src/'}),
-    forbid(
+    forbidImports(
+      'app-imports-no-server',
+      {pathNot: '^server/'},
+      {path: '^server/'},
+    ),
+    forbidImports('server-imports-no-app', {path: '^server/'}, {path: '^src/'}),
+    forbidImports(
       'only-the-phone-entry-imports-native',
       {pathNot: '^(index\\.js|src/device/native/)'},
       {path: '^src/device/native/'},

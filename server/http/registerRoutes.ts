@@ -12,7 +12,7 @@ import {requireAccess} from '@core/rules/access';
 import {MINUTE_MS} from '@core/rules/spans';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import type {MemberScope, ServerContext} from '../context';
-import {authenticate} from '../modules/access/authenticate';
+import {authenticateToken} from '../modules/access/authenticateToken';
 import {handlers} from './handlers';
 import type {PublicScope} from './handlerTypes';
 import {readUpload} from './readUpload';
@@ -45,7 +45,7 @@ export function registerRoutes(
     request: FastifyRequest,
     reply: FastifyReply,
   ): Promise<void> {
-    request.memberScope = await authenticate(
+    request.memberScope = await authenticateToken(
       context,
       request.headers.authorization?.replace(/^Bearer /i, ''),
     );

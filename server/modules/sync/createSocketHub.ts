@@ -3,7 +3,7 @@ import type {Change, ServerContext} from '@server/context';
 import {createAdapter} from '@socket.io/postgres-adapter';
 import type {Server as HttpServer} from 'node:http';
 import {Server, type DefaultEventsMap} from 'socket.io';
-import {authenticate} from '../access/authenticate';
+import {authenticateToken} from '../access/authenticateToken';
 import {createAdapterPool} from './createAdapterPool';
 import {incrementRevision} from './revisions';
 
@@ -46,7 +46,7 @@ export function createSocketHub(
   });
 
   io.use((socket, next) => {
-    authenticate(context, socket.handshake.auth.token).then(
+    authenticateToken(context, socket.handshake.auth.token).then(
       ({member, facility}) => {
         socket.data.channels = [
           facility.id,

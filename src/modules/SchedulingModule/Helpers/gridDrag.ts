@@ -20,7 +20,7 @@ export type DragOrigin = {
   mode: 'move' | 'resize';
 };
 
-function clamp(value: number, min: number, max: number): number {
+function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
@@ -71,7 +71,7 @@ export function getDraggedPlan(
   const column =
     columns[
       mode === 'move'
-        ? clamp(
+        ? clampValue(
             Math.floor(point.x / geometry.columnWidth),
             0,
             columns.length - 1,
@@ -87,14 +87,14 @@ export function getDraggedPlan(
   if (mode === 'resize') {
     return {
       ...record,
-      plannedMin: clamp(
+      plannedMin: clampValue(
         snapMinutes(record.plannedMin + offsetMin),
         LIMITS.minCaseMin,
         LIMITS.maxCaseMin,
       ),
     };
   }
-  const start = clamp(
+  const start = clampValue(
     snapMinutes(span.start / MINUTE_MS + offsetMin) * MINUTE_MS,
     Math.min(span.start, geometry.day.start),
     geometry.day.end - SLOT_STEP_MIN * MINUTE_MS,

@@ -4,7 +4,7 @@ import {verifyAccessToken} from './accessTokens';
 import {findProfile} from './profiles';
 
 /** Resolves a token to its member. It reads the database, so sign-out and role changes apply at once. */
-export async function authenticate(
+export async function authenticateToken(
   context: ServerContext,
   accessToken: unknown,
 ): Promise<MemberScope> {
