@@ -1,6 +1,7 @@
 import {defineConfig} from '@playwright/test';
 import {
   DEMO_PROCESS_PATH,
+  DEMO_STOP_SIGNAL,
   getChromiumOptions,
   VIEWPORTS,
 } from './test/support/chromium';
@@ -30,6 +31,6 @@ export default defineConfig({
     command: `node --import tsx ${DEMO_PROCESS_PATH}`,
     wait: {stdout: /(?<preview_url>http:\S+)/},
     timeout: 300_000,
-    gracefulShutdown: {signal: 'SIGTERM', timeout: 15_000},
+    gracefulShutdown: {signal: DEMO_STOP_SIGNAL, timeout: 15_000},
   },
 });

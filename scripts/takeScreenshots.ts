@@ -7,6 +7,7 @@ import {DEMO_ADMIN, DEMO_PASSWORD} from '../dev/demo/demoLogins';
 import {
   clickButtons,
   DEMO_PROCESS_PATH,
+  DEMO_STOP_SIGNAL,
   getChromiumOptions,
   getControl,
   openSignedIn,
@@ -144,7 +145,7 @@ async function takeScreenshots(): Promise<void> {
       await saveSideBySide(screenshots, `${OUTPUT_DIRECTORY}/${name}.png`);
     }
   } finally {
-    await Promise.all([browser.close(), demo.stop()]);
+    await Promise.all([browser.close(), demo.stop(DEMO_STOP_SIGNAL)]);
   }
 }
 

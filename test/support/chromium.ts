@@ -9,6 +9,8 @@ import {existsSync} from 'node:fs';
 import path from 'node:path';
 
 export const DEMO_PROCESS_PATH = 'test/support/processes/demoPreview.ts';
+/** On SIGTERM, Vite exits the process before the demo's database is dropped. */
+export const DEMO_STOP_SIGNAL = 'SIGINT';
 export const VIEWPORTS = {
   phone: {width: 390, height: 844},
   tablet: {width: 1280, height: 800},
