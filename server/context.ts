@@ -4,6 +4,7 @@ import type {Topic} from '@core/api/schemas/sync';
 import type {Clock} from '@core/Clock';
 import type {PushChannel} from '@core/PushChannel';
 import type {NewNotice} from '@core/rules/scheduling/composeNotices';
+import {toInstant} from '@core/rules/spans';
 import type {Logger} from 'pino';
 import type {ServerConfig} from './config';
 import type {Database} from './database/connection';
@@ -77,5 +78,5 @@ export function publishChange(
 }
 
 export function getNowInstant({clock}: ServerContext): string {
-  return new Date(clock.now()).toISOString();
+  return toInstant(clock.now());
 }

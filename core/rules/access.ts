@@ -61,10 +61,3 @@ export function getTeamMemberIds({surgeonId, assignments}: CaseTeam): string[] {
     ...new Set([surgeonId, ...assignments.map(({memberId}) => memberId)]),
   ];
 }
-
-export function canSeeCase(
-  member: Pick<Member, 'id' | 'role'>,
-  team: CaseTeam,
-): boolean {
-  return member.role === 'admin' || getTeamMemberIds(team).includes(member.id);
-}

@@ -1,7 +1,7 @@
 import {requireFound} from '@core/api/ApiError';
 import {journeyRoutes} from '@core/api/routes/journey';
 import {indexById} from '@core/collections';
-import {canSeeCase} from '@core/rules/access';
+import {getTeamMemberIds} from '@core/rules/access';
 import {getCheckInQueue} from '@core/rules/checkIn';
 import {applyCaseAction} from '@core/rules/journey/applyCaseAction';
 import {
@@ -24,6 +24,12 @@ function listDay({store: {facility, cases}, now}, date) {
     ),
     facility,
     now,
+  );
+}
+
+function canSeeCase(member, record) {
+  return (
+    member.role === 'admin' || getTeamMemberIds(record).includes(member.id)
   );
 }
 

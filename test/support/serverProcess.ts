@@ -7,7 +7,6 @@ const BUILD_DIRECTORY = 'node_modules/.cache/suiteday-server';
 export type ServerProcess = {
   url: string;
   pid: number;
-  getOutput(): string;
   /** Resolves to the exit code. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 };
@@ -45,7 +44,7 @@ export function startNodeProcess(
         output += text;
         url ??= /http:\/\/127\.0\.0\.1:\d+/.exec(output)?.[0];
         if (url) {
-          resolve({url, pid: child.pid ?? 0, getOutput: () => output, stop});
+          resolve({url, pid: child.pid ?? 0, stop});
         }
       });
     }

@@ -5,7 +5,7 @@ import {getSubjectKey} from './conflicts';
 import type {DaySchedule} from './DaySchedule';
 import {forecastDay, SURGEON_TURNOVER_MIN} from './forecast';
 import {findOpenRoles, type OpenRole} from './openRoles';
-import {findOverlaps, type Overlap} from './overlaps';
+import {findOverlaps, findReservedOverlaps, type Overlap} from './overlaps';
 import {
   getMemberReservations,
   getPlannedSpan,
@@ -91,9 +91,9 @@ function findForecastAdvice(draft: CaseRecord, day: DaySchedule): Advice[] {
     day,
     day.now,
   );
-  const conflictKeys = findOverlaps(draft, day, timing =>
-    getReservedSpans(timing, day.now),
-  ).map(getSubjectKey);
+  const conflictKeys = findReservedOverlaps(draft, day, day.now).map(
+    getSubjectKey,
+  );
   return cases
     .filter(({id}) => id === draft.id)
     .flatMap(forecast =>

@@ -4,7 +4,7 @@ import {groupBy, sortBy} from '../../collections';
 import {getTeamMemberIds} from '../access';
 import {findShiftAdvice, getExpectedSpan, type Advice} from './advice';
 import type {DaySchedule} from './DaySchedule';
-import {findOverlaps, type Overlap} from './overlaps';
+import {findOverlaps, findReservedOverlaps, type Overlap} from './overlaps';
 import {
   getAssignedSpan,
   getMemberReservations,
@@ -54,9 +54,7 @@ export function rankCandidates(
   const plannedSpan = getPlannedSpan(booking);
   const slotEnd = getAssignedSpan(plannedSpan, slot).end;
   const overlaps = groupBy(
-    findOverlaps<Booking>(trial, day, timing =>
-      getReservedSpans(timing, day.now),
-    ),
+    findReservedOverlaps(trial, day, day.now),
     ({memberId}) => memberId,
   );
   const expectedSpans = new Map(

@@ -1,7 +1,7 @@
 import type {CaseRecord, Conflict, ConflictKind} from '../../api/schemas/cases';
 import {getBoundingSpan, sumMinutes, toInstant} from '../spans';
-import {findOverlaps, type Overlap, type Schedule} from './overlaps';
-import {getReservedSpans, type Booking} from './reservations';
+import {findReservedOverlaps, type Overlap, type Schedule} from './overlaps';
+import type {Booking} from './reservations';
 
 const DISTANT_FUTURE = Date.parse('2300-01-01T00:00:00Z');
 
@@ -38,10 +38,7 @@ export function hasConflict(
   schedule: Schedule,
   now: number,
 ): boolean {
-  return (
-    findOverlaps(booking, schedule, timing => getReservedSpans(timing, now))
-      .length > 0
-  );
+  return findReservedOverlaps(booking, schedule, now).length > 0;
 }
 
 /** Returns everything that blocks `booking` at time `now` unless an admin confirms it. */
@@ -50,18 +47,17 @@ export function findConflicts(
   schedule: Schedule,
   now: number,
 ): Conflict[] {
-  const overlaps = findOverlaps(booking, schedule, timing =>
-    getReservedSpans(timing, now),
-  );
+  const overlaps = findReservedOverlaps(booking, schedule, now);
   if (overlaps.length === 0) {
     return [];
   }
   // A key includes the conflict's length, so that a longer one needs a new confirmation. It is
   // measured as if running cases never ended, so that the passing of time does not change it.
   const keyMinutes = new Map(
-    findOverlaps(booking, schedule, timing =>
-      getReservedSpans(timing, DISTANT_FUTURE),
-    ).map(overlap => [getSubjectKey(overlap), sumMinutes(overlap.spans)]),
+    findReservedOverlaps(booking, schedule, DISTANT_FUTURE).map(overlap => [
+      getSubjectKey(overlap),
+      sumMinutes(overlap.spans),
+    ]),
   );
   return overlaps.map(overlap => {
     const subjectKey = getSubjectKey(overlap);

@@ -5,6 +5,7 @@ import type {Member} from '../../api/schemas/members';
 import type {Patient} from '../../api/schemas/patients';
 import type {TemplateSummary} from '../../api/schemas/templates';
 import {requireSurgeon} from '../access';
+import {createStateError} from '../journey/transitions';
 import {formatInitials} from '../personNames';
 import {normalizeAssignments} from './normalizeAssignments';
 
@@ -84,11 +85,7 @@ function changePatient(
 ): void {
   const {fullName} = requireFound(patients.get(patientId), 'patient');
   if (draft.checkedInAt) {
-    throw new ApiError(
-      409,
-      'invalid_state',
-      'The patient cannot be changed after check-in.',
-    );
+    throw createStateError('The patient cannot be changed after check-in.');
   }
   Object.assign(draft, {
     patientId,
@@ -111,9 +108,7 @@ function changeTemplate(
     hasRequiredItems,
   } = requireFound(templates.get(templateId), 'procedure');
   if (draft.inRoomAt) {
-    throw new ApiError(
-      409,
-      'invalid_state',
+    throw createStateError(
       'The procedure cannot be changed once the patient is in the room.',
     );
   }

@@ -11,6 +11,7 @@ import {
 } from '../spans';
 import {
   getMemberReservations,
+  getReservedSpans,
   type Booking,
   type MemberReservation,
 } from './reservations';
@@ -162,4 +163,15 @@ export function findOverlaps<Case extends Booking>(
       findMemberOverlaps(own, others, memberId, schedule),
     ),
   ].filter(({spans}) => spans.length > 0);
+}
+
+/** Returns the overlaps of what the cases reserve at time `now`. */
+export function findReservedOverlaps(
+  booking: Booking,
+  schedule: Schedule,
+  now: number,
+): Overlap[] {
+  return findOverlaps(booking, schedule, timing =>
+    getReservedSpans(timing, now),
+  );
 }

@@ -1,4 +1,5 @@
 import type {Assignment, CaseRecord} from '../../api/schemas/cases';
+import type {TeamRole} from '../../api/schemas/members';
 import {isInactive} from '../caseStates';
 import {
   createSpan,
@@ -81,6 +82,12 @@ export function getAssignedSpan(
   };
 }
 
+export function createWholeCaseSlot(
+  role: TeamRole,
+): Omit<Assignment, 'memberId'> {
+  return {role, supervising: false, fromMin: 0, toMin: null};
+}
+
 /** Returns the assignments of `booking`, preceded by one for its surgeon. */
 export function getFullTeam({
   surgeonId,
@@ -89,10 +96,7 @@ export function getFullTeam({
   return [
     {
       memberId: surgeonId,
-      role: 'surgeon',
-      supervising: false,
-      fromMin: 0,
-      toMin: null,
+      ...createWholeCaseSlot('surgeon'),
     },
     ...assignments,
   ];

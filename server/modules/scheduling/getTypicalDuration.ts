@@ -1,6 +1,7 @@
 import type {RouteResponse} from '@core/api/routeTable';
 import type {FacilityContext} from '@server/context';
 import {sql} from 'kysely';
+import {selectPercentile} from '../insights/caseTimes';
 import {getRosterEntry} from '../roster/rosterQueries';
 import {getTemplate} from '../templates/templateQueries';
 
@@ -29,9 +30,7 @@ export async function getTypicalDuration(
       .selectFrom(recentCases.as('recent'))
       .select(({fn}) => [
         fn.countAll<number>().as('count'),
-        sql<number>`percentile_cont(0.5) within group (order by minutes)`.as(
-          'medianMin',
-        ),
+        selectPercentile(0.5, 'minutes').as('medianMin'),
       ])
       .executeTakeFirstOrThrow(),
     getTemplate(context, templateId),

@@ -1,21 +1,10 @@
 import type {RouteRequest} from '@core/api/routeTable';
 import type {ScheduleTextKind} from '@core/api/schemas/textKinds';
 import type {TextSettings} from '@core/api/schemas/texts';
-import {isFacilityApproved} from '@server/config';
 import type {MemberScope} from '@server/context';
 import {runWithFacilityLock} from '../facility/lockFacility';
 import {updateFacility} from '../facility/settings';
-
-function getSendingStatus({
-  messageSender,
-  config,
-  facility,
-}: MemberScope): TextSettings['sendingStatus'] {
-  if (!messageSender) {
-    return 'no_sender';
-  }
-  return isFacilityApproved(config, facility.id) ? 'ready' : 'not_approved';
-}
+import {getSendingStatus} from './getSendingStatus';
 
 export async function getTextSettings(
   scope: MemberScope,
@@ -25,7 +14,10 @@ export async function getTextSettings(
     .select(['scheduleTextKinds', 'textWording as customWording'])
     .where('id', '=', scope.facility.id)
     .executeTakeFirstOrThrow();
-  return {...settings, sendingStatus: getSendingStatus(scope)};
+  return {
+    ...settings,
+    sendingStatus: getSendingStatus(scope, scope.facility.id),
+  };
 }
 
 export function saveScheduleTextKinds(

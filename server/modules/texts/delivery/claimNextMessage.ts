@@ -2,13 +2,13 @@ import type {MessageReason} from '@core/api/schemas/messageStatus';
 import {LIMITS} from '@core/limits';
 import {DAY_MS, toInstant} from '@core/rules/spans';
 import {getBlockReason} from '@core/rules/texts/sendPolicy';
-import {isFacilityApproved} from '@server/config';
 import {
   getNowInstant,
   runTransaction,
   type ServerContext,
 } from '@server/context';
 import {sql} from 'kysely';
+import {getSendingStatus} from '../getSendingStatus';
 import {
   loadMessages,
   publishMessageChange,
@@ -78,11 +78,9 @@ async function findRefusal(
   if (blockReason) {
     return {status: 'blocked', reason: blockReason};
   }
-  if (!context.messageSender) {
-    return {status: 'failed', reason: 'no_sender'};
-  }
-  if (facilityId && !isFacilityApproved(context.config, facilityId)) {
-    return {status: 'failed', reason: 'not_approved'};
+  const sendingStatus = getSendingStatus(context, facilityId);
+  if (sendingStatus !== 'ready') {
+    return {status: 'failed', reason: sendingStatus};
   }
   if (
     facilityId &&

@@ -8,11 +8,8 @@ const A_MONDAY = '2024-01-01';
 
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 
-export function formatWeekday(
-  weekday: number,
-  pattern: string = 'EEE',
-): string {
-  return formatDate(addDays(A_MONDAY, weekday), pattern);
+export function formatWeekday(weekday: number): string {
+  return formatDate(addDays(A_MONDAY, weekday), 'EEE');
 }
 
 export function formatShift({start, end}: Shift): string {

@@ -2,10 +2,10 @@ import type {Status} from '@components/StatusChip';
 import type {CaseSummary} from '@core/api/schemas/cases';
 import {isRunning, isUpcoming} from '@core/rules/caseStates';
 import type {DaySchedule} from '@core/rules/scheduling/DaySchedule';
-import {getPlannedSpan} from '@core/rules/scheduling/reservations';
 import {HOUR_MS, MINUTE_MS} from '@core/rules/spans';
 import formatMinutes from '@helpers/formatMinutes';
 import translate from '@locales/translate';
+import getEndDelayMin from './getEndDelayMin';
 
 export const MIN_SHOWN_DELAY_MIN = 5;
 
@@ -51,8 +51,7 @@ export default function getRoomStatus(
       }),
     };
   }
-  const delayMin =
-    (Date.parse(current.expectedEnd) - getPlannedSpan(current).end) / MINUTE_MS;
+  const delayMin = getEndDelayMin(current);
   if (delayMin >= MIN_SHOWN_DELAY_MIN) {
     return {
       tone: 'warning',

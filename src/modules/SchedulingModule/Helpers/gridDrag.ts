@@ -5,6 +5,7 @@ import {SLOT_STEP_MIN} from '@core/rules/scheduling/fixes';
 import {MINUTE_MS, toInstant} from '@core/rules/spans';
 import type {GridBlock, GridColumn} from './gridColumns';
 import {
+  clampValue,
   getFrame,
   POINTS_PER_MIN,
   type GridGeometry,
@@ -19,10 +20,6 @@ export type DragOrigin = {
   point: Point;
   mode: 'move' | 'resize';
 };
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 function snapMinutes(minutes: number): number {
   return Math.round(minutes / SLOT_STEP_MIN) * SLOT_STEP_MIN;

@@ -12,11 +12,14 @@ export type Point = {x: number; y: number};
 type Frame = {left: number; top: number; width: number; height: number};
 export type Lane = {laneIndex: number; laneCount: number};
 
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
 export function getOffsetY({day}: GridGeometry, epochMs: number): number {
   return (
     GRID_TOP_PADDING +
-    ((Math.min(Math.max(epochMs, day.start), day.end) - day.start) /
-      MINUTE_MS) *
+    ((clampValue(epochMs, day.start, day.end) - day.start) / MINUTE_MS) *
       POINTS_PER_MIN
   );
 }

@@ -13,7 +13,6 @@ import useBackendMutation from '@hooks/useBackendMutation';
 import useBackendQuery from '@hooks/useBackendQuery';
 import translate from '@locales/translate';
 import useFacilityTime from '@modules/AccessModule/Hooks/useFacilityTime';
-import {nanoid} from '@reduxjs/toolkit';
 import {useState, type ReactElement} from 'react';
 import BatchReview from './BatchReview';
 import ImportQuestions from './ImportQuestions';
@@ -22,13 +21,11 @@ import ImportSummary from './ImportSummary';
 type Props = Readonly<{file: UploadFile; date: string; onChooseFile(): void}>;
 
 export default function ImportReview({
-  file: pickedFile,
+  file,
   date,
   onChooseFile,
 }: Props): ReactElement {
   const {formatSpan} = useFacilityTime();
-  // The id keeps a corrected file of the same name and size from sharing the last one's query.
-  const [file] = useState(() => ({...pickedFile, id: nanoid()}));
   const [options, setOptions] = useState<ImportOptions>({
     defaultDate: date,
     matches: [],

@@ -13,18 +13,19 @@ type Props = Readonly<{date: string}>;
 export default function ImportTool({date}: Props): ReactElement {
   const {pickers} = useServices().device;
   const {showResult} = useSnackbar();
-  const [selection, setSelection] = useState<{file: UploadFile; key: string}>();
+  // The id keeps a corrected file of the same name and size from sharing the last one's query and answers.
+  const [file, setFile] = useState<UploadFile & {id: string}>();
   const chooseFile = (): void =>
     showResult(
       pickers
         .pickSpreadsheet()
-        .then(file => file && setSelection({file, key: nanoid()})),
+        .then(picked => picked && setFile({...picked, id: nanoid()})),
     );
-  if (selection) {
+  if (file) {
     return (
       <ImportReview
-        key={selection.key}
-        file={selection.file}
+        key={file.id}
+        file={file}
         date={date}
         onChooseFile={chooseFile}
       />

@@ -7,7 +7,10 @@ import type {CaseRecord} from '@core/api/schemas/cases';
 import {TEAM_ROLES} from '@core/api/schemas/members';
 import {sortBy} from '@core/collections';
 import type {TeamSlot} from '@core/rules/scheduling/candidates';
-import {getPlannedSpan} from '@core/rules/scheduling/reservations';
+import {
+  createWholeCaseSlot,
+  getPlannedSpan,
+} from '@core/rules/scheduling/reservations';
 import {getBoundingSpan, sumMinutes} from '@core/rules/spans';
 import formatList from '@helpers/formatList';
 import translate from '@locales/translate';
@@ -80,14 +83,7 @@ export default function RoomTeamTool({
                   key={role}
                   label={ROLE_LABELS[role]}
                   text={team.find(member => member.role === role)?.displayName}
-                  onPress={() =>
-                    setPickedSlot({
-                      role,
-                      supervising: false,
-                      fromMin: 0,
-                      toMin: null,
-                    })
-                  }
+                  onPress={() => setPickedSlot(createWholeCaseSlot(role))}
                 />
               ))}
             </FieldRow>

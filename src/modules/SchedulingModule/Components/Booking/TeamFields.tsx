@@ -12,7 +12,10 @@ import {TEAM_ROLES} from '@core/api/schemas/members';
 import {sortBy} from '@core/collections';
 import {rankCandidates, type TeamSlot} from '@core/rules/scheduling/candidates';
 import {findOpenRoles} from '@core/rules/scheduling/openRoles';
-import {getPlannedSpan} from '@core/rules/scheduling/reservations';
+import {
+  createWholeCaseSlot,
+  getPlannedSpan,
+} from '@core/rules/scheduling/reservations';
 import formatList from '@helpers/formatList';
 import translate from '@locales/translate';
 import {ROLE_LABELS} from '@modules/AccessModule/Helpers/roleLabels';
@@ -203,7 +206,7 @@ export default function TeamFields({booking, onChange}: Props): ReactElement {
             onPress: () =>
               setSheet({
                 type: 'member',
-                slot: {role, supervising: false, fromMin: 0, toMin: null},
+                slot: createWholeCaseSlot(role),
               }),
           }))}
           onClose={closeSheet}

@@ -2,14 +2,13 @@ import Row from '@components/Row';
 import StatusChip from '@components/StatusChip';
 import type {CaseSummary} from '@core/api/schemas/cases';
 import {isRunning, isUpcoming} from '@core/rules/caseStates';
-import {getPlannedSpan} from '@core/rules/scheduling/reservations';
-import {MINUTE_MS} from '@core/rules/spans';
 import translate from '@locales/translate';
 import useFacilityTime from '@modules/AccessModule/Hooks/useFacilityTime';
 import {FAILED_TEXT_STATUS} from '@modules/PatientTextsModule/Helpers/textLabels';
 import type {ReactElement} from 'react';
 import {CASE_STATUSES} from '../../Helpers/caseStatuses';
 import describeOpenRoles from '../../Helpers/describeOpenRoles';
+import getEndDelayMin from '../../Helpers/getEndDelayMin';
 import {MIN_SHOWN_DELAY_MIN} from '../../Helpers/getRoomStatus';
 import getStartDelayMin from '../../Helpers/getStartDelayMin';
 
@@ -20,9 +19,7 @@ export default function CaseChips({summary}: Props): ReactElement {
   const {state, expectedStart, expectedEnd, confirmedConflicts} = summary;
   const isOpen = isUpcoming(summary) || isRunning(summary);
   const isOverrunning =
-    isRunning(summary) &&
-    Date.parse(expectedEnd) - getPlannedSpan(summary).end >=
-      MIN_SHOWN_DELAY_MIN * MINUTE_MS;
+    isRunning(summary) && getEndDelayMin(summary) >= MIN_SHOWN_DELAY_MIN;
   const openRolesLabel = isOpen && describeOpenRoles(summary);
   return (
     <Row gap="xs" wrap>
